@@ -1,0 +1,1 @@
+"""Form definitions, the form designer and XLSForm import."""
