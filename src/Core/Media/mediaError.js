@@ -1,0 +1,2 @@
+export const createMediaError = (code, message) =>
+  Object.assign(new Error(message), { code });
