@@ -1,0 +1,24 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="64"
+    android:viewportHeight="64">
+    <group android:translateX="26.5" android:translateY="56" android:rotation="12" android:scaleX="0.41" android:scaleY="0.41">
+        <path android:pathData="M0 10V-82" android:strokeColor="#FFFFFF" android:strokeWidth="8" android:strokeLineCap="round" />
+        <group android:translateY="-16" android:rotation="54" android:scaleX="1.0" android:scaleY="1.0">
+            <path android:pathData="M0 0C17 -12 17 -42 0 -64C-17 -42 -17 -12 0 0Z" android:fillColor="#FFFFFF" />
+        </group>
+        <group android:translateY="-28" android:rotation="-54" android:scaleX="0.97" android:scaleY="0.97">
+            <path android:pathData="M0 0C17 -12 17 -42 0 -64C-17 -42 -17 -12 0 0Z" android:fillColor="#FFFFFF" />
+        </group>
+        <group android:translateY="-50" android:rotation="50" android:scaleX="0.88" android:scaleY="0.88">
+            <path android:pathData="M0 0C17 -12 17 -42 0 -64C-17 -42 -17 -12 0 0Z" android:fillColor="#FFFFFF" />
+        </group>
+        <group android:translateY="-62" android:rotation="-50" android:scaleX="0.84" android:scaleY="0.84">
+            <path android:pathData="M0 0C17 -12 17 -42 0 -64C-17 -42 -17 -12 0 0Z" android:fillColor="#FFFFFF" />
+        </group>
+        <group android:translateY="-80" android:rotation="0" android:scaleX="0.82" android:scaleY="0.82">
+            <path android:pathData="M0 0C17 -12 17 -42 0 -64C-17 -42 -17 -12 0 0Z" android:fillColor="#FFFFFF" />
+        </group>
+    </group>
+</vector>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#86D2A6</color>
+</resources>
