@@ -1,0 +1,1 @@
+"""Development entry point and the fakes that it passes to `create_app`."""

@@ -1,0 +1,1 @@
+"""Administrators' changes to received data."""

@@ -1,0 +1,1 @@
+"""Deletion of received data, and the tombstones that make it permanent."""

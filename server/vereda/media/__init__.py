@@ -1,0 +1,1 @@
+"""Resumable uploads, stored media files and their derivatives."""

@@ -1,0 +1,1 @@
+"""Projects, memberships and use categories."""

@@ -1,0 +1,28 @@
+"""Everything that is registered on the application: models, routes and commands."""
+
+from importlib import import_module
+
+import click
+from flask import Flask
+
+# Modules that define tables or tasks, imported so that Alembic and Celery know them.
+MODULE_NAMES = [
+    "vereda.accounts.models",
+    "vereda.corrections.models",
+    "vereda.deletion.models",
+    "vereda.forms.models",
+    "vereda.interviews.models",
+    "vereda.mail",
+    "vereda.media.models",
+    "vereda.plants.models",
+    "vereda.projects.models",
+]
+
+COMMAND_GROUPS: list[click.Group] = []
+
+
+def register_features(app: Flask) -> None:
+    for module_name in MODULE_NAMES:
+        import_module(module_name)
+    for command_group in COMMAND_GROUPS:
+        app.cli.add_command(command_group)

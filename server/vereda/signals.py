@@ -1,0 +1,24 @@
+"""Signals that the API sends after it has committed a change."""
+
+from typing import Literal
+from uuid import UUID
+
+from blinker import Namespace
+from flask import current_app
+
+ItemType = Literal["interview", "plant"]
+
+item_received = Namespace().signal("item-received")
+
+
+def send_item_received(
+    item_type: ItemType, item_id: UUID, *, project_id: UUID, author_id: UUID
+) -> None:
+    """Announce that an interview or plant record arrived, or gained answers or media."""
+    item_received.send(
+        current_app._get_current_object(),  # type: ignore[attr-defined]
+        item_type=item_type,
+        item_id=item_id,
+        project_id=project_id,
+        author_id=author_id,
+    )
