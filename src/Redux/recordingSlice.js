@@ -16,11 +16,9 @@ const recordingSlice = createSlice({
   name: 'recording',
   initialState: { interview: IDLE_TRACK, plant: IDLE_TRACK },
   reducers: {
-    setTrackStatus: (state, { payload: { owner, status, mediaId } }) => {
-      Object.assign(state[owner.type], {
-        status,
+    setTrackStatus: (state, { payload: { owner, ...fields } }) => {
+      Object.assign(state[owner.type], fields, {
         ownerId: owner.id,
-        mediaId,
         levels: IDLE_TRACK.levels,
         isSilent: false,
       });

@@ -17,11 +17,14 @@ export default [
     refusalReason TEXT
   )`,
   'CREATE INDEX media_files_by_owner ON media_files (ownerId, kind)',
+  "CREATE INDEX media_files_recording ON media_files (id) WHERE state = 'recording'",
 
   `CREATE TABLE media_chunks (
     mediaId TEXT NOT NULL REFERENCES media_files (id) ON DELETE CASCADE,
     chunkIndex INTEGER NOT NULL,
     validBytes INTEGER NOT NULL,
+    frameCount INTEGER NOT NULL DEFAULT 0,
+    amplitudes TEXT NOT NULL DEFAULT '[]',
     PRIMARY KEY (mediaId, chunkIndex)
   )`,
 ];

@@ -1,0 +1,59 @@
+import { sumMediaBytes } from '../../Core/Database/mediaRepository';
+import { BLOCK_BYTES, countSamples, SAMPLE_RATE } from '../../Core/Media/adpcm';
+import { updateStorage } from '../../Redux/storageSlice';
+
+// Media capture leaves this much free, so that answers can still be saved.
+// Android also counts reserved blocks as free.
+const RESERVED_BYTES = 50e6;
+const LOW_STORAGE_BYTES = 250e6;
+
+const computeLevel = freeBytes => {
+  if (freeBytes < RESERVED_BYTES) {
+    return 'full';
+  }
+  return freeBytes < LOW_STORAGE_BYTES ? 'low' : 'ok';
+};
+
+const computeRemainingRecordingS = freeBytes => {
+  const usableBytes = Math.max(freeBytes - RESERVED_BYTES, BLOCK_BYTES);
+  return Math.floor(countSamples(usableBytes) / SAMPLE_RATE);
+};
+
+export const createStorageController = ({ services, store, database }) => {
+  const refreshFreeBytes = async () => {
+    const freeBytes = await services.files.getFreeBytes();
+    store.dispatch(
+      updateStorage({
+        freeBytes,
+        level: computeLevel(freeBytes),
+        remainingRecordingS: computeRemainingRecordingS(freeBytes),
+      }),
+    );
+  };
+
+  const refreshStoredBytes = async () => {
+    const storedBytes = await sumMediaBytes(database);
+    store.dispatch(updateStorage({ storedBytes }));
+  };
+
+  /** Never rejects: a figure that cannot be read keeps its previous value. */
+  const refreshStorage = async () => {
+    await Promise.allSettled([refreshFreeBytes(), refreshStoredBytes()]);
+  };
+
+  const checkIsFull = async () => {
+    await refreshStorage();
+    return store.getState().storage.level === 'full';
+  };
+
+  /** Resolves with the status that `command` returns, or the cause of its error. */
+  const runCommand = async command => {
+    try {
+      return await command();
+    } catch {
+      return (await checkIsFull()) ? 'diskFull' : 'failed';
+    }
+  };
+
+  return { refreshStorage, checkIsFull, runCommand };
+};
