@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Holds `{controllers, clock}`. */
+export const AppContext = createContext(null);

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import useFullBleedStyle from '../Hooks/useFullBleedStyle';
+import useStyles from '../Hooks/useStyles';
+import { SPACING } from '../Themes/metrics';
+
+/** Holds a screen's main actions. With `isRow`, give each child `flex: 1`. */
+const BottomBar = ({ isRow = false, isAboveTabs = false, children }) => {
+  const styles = useStyles(createStyles);
+  const { bottom } = useSafeAreaInsets();
+  const fullBleedStyle = useFullBleedStyle();
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        fullBleedStyle,
+        !isAboveTabs && { paddingBottom: bottom },
+      ]}
+    >
+      <View style={[styles.actions, isRow && styles.row]}>{children}</View>
+    </View>
+  );
+};
+
+const createStyles = palette =>
+  StyleSheet.create({
+    bar: {
+      borderTopWidth: 1,
+      borderTopColor: palette.border,
+      backgroundColor: palette.surface,
+    },
+    actions: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+    },
+    row: { flexDirection: 'row', alignItems: 'center' },
+  });
+
+export default BottomBar;

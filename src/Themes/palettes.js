@@ -1,0 +1,66 @@
+const shared = {
+  onHeader: '#FFFFFF',
+  onHeaderMuted: '#D3E4D9',
+  accent: '#F2C14E',
+  onAccent: '#17211B',
+  recording: '#C5322A',
+  onRecording: '#FFFFFF',
+  scrim: '#000000',
+  leafLight: '#86C29B',
+  leafMedium: '#2F7353',
+};
+
+export const LIGHT_PALETTE = {
+  ...shared,
+  header: '#17402F',
+  headerSoft: '#375B4C',
+  leafDark: '#22573F',
+  primary: '#1D6244',
+  onPrimary: '#FFFFFF',
+  primarySoft: '#E1EFE5',
+  background: '#F6F4EC',
+  surface: '#FFFFFF',
+  border: '#DEDBCF',
+  outline: '#7E877F',
+  disabled: '#E8E6DC',
+  text: '#17211B',
+  muted: '#55615A',
+  danger: '#B3261E',
+  dangerSoft: '#FBE9E6',
+  warning: '#7A5200',
+  warningSoft: '#FCF0D0',
+  info: '#1B5A86',
+  infoSoft: '#E2EEF7',
+};
+
+export const DARK_PALETTE = {
+  ...shared,
+  header: '#12241B',
+  headerSoft: '#2E4037',
+  leafDark: '#1B3A2A',
+  primary: '#86D2A6',
+  onPrimary: '#0B2416',
+  primarySoft: '#1D3A2A',
+  background: '#0E1511',
+  surface: '#18221C',
+  border: '#2B3930',
+  outline: '#7C8C81',
+  disabled: '#2B3930',
+  text: '#EAF0EA',
+  muted: '#A7B5AB',
+  danger: '#FFB0A6',
+  dangerSoft: '#42201C',
+  warning: '#F2CD7A',
+  warningSoft: '#3A2F12',
+  info: '#9CCBF0',
+  infoSoft: '#172F40',
+};
+
+/** The palette tokens of each `tone` that a control accepts. */
+export const TONES = {
+  primary: { foreground: 'primary', background: 'primarySoft' },
+  danger: { foreground: 'danger', background: 'dangerSoft' },
+  warning: { foreground: 'warning', background: 'warningSoft' },
+  info: { foreground: 'info', background: 'infoSoft' },
+  neutral: { foreground: 'muted', background: 'disabled' },
+};
