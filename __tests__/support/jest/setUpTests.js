@@ -1,0 +1,7 @@
+import failOnConsole from 'jest-fail-on-console';
+
+import { runCleanups } from '../cleanups';
+
+failOnConsole();
+
+afterEach(runCleanups);
