@@ -7,11 +7,13 @@ const CONSENT_SQL = {
   plant: '(SELECT consent FROM interviews WHERE id = plants.interviewId)',
 };
 
+const CREATED_AT_COLUMNS = { interview: 'startedAt', plant: 'createdAt' };
+
 /** A plant record has the consent of its interview; null means no restriction. */
 export const findOwner = async (executor, { type, id }) => {
   const [row] = await executor.execute(
     `SELECT state, revision, isOpen, serverId, refusalCode, lat, lon, accuracyM,
-       ${CONSENT_SQL[type]} AS consent
+       ${CREATED_AT_COLUMNS[type]} AS createdAt, ${CONSENT_SQL[type]} AS consent
      FROM ${TABLES[type]} WHERE id = ?`,
     [id],
   );

@@ -1,0 +1,47 @@
+import { computeProgress } from '../../Core/Forms/skipLogic';
+import { findValueError } from '../../Core/Forms/validation';
+
+/** The fields that other controllers can change while the interview is open. */
+export const selectLiveDetails = ({ lat, lon, accuracyM, consent }) => ({
+  lat,
+  lon,
+  accuracyM,
+  consent,
+});
+
+const collectValueErrors = (questions, values) =>
+  Object.fromEntries(
+    questions
+      .map(question => [
+        question.id,
+        findValueError(question, values[question.id]),
+      ])
+      .filter(([, error]) => error),
+  );
+
+const collectRefusals = answers =>
+  Object.fromEntries(
+    answers
+      .filter(answer => answer.refusalCode !== null)
+      .map(answer => [
+        answer.questionId,
+        { code: answer.refusalCode, reason: answer.refusalReason },
+      ]),
+  );
+
+export const buildEditorState = ({ interview, form, answers, values }) => ({
+  interview: {
+    id: interview.id,
+    projectId: interview.projectId,
+    state: interview.state,
+    startedAt: interview.startedAt,
+    lastQuestionId: interview.lastQuestionId,
+    isAcknowledged: interview.isAcknowledged,
+    ...selectLiveDetails(interview),
+  },
+  form,
+  values,
+  errors: collectValueErrors(form.questions, values),
+  refusals: collectRefusals(answers),
+  ...computeProgress(form.questions, values),
+});

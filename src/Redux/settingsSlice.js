@@ -1,0 +1,17 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {
+    language: 'en',
+    /** system | light | dark */
+    appearance: 'system',
+    isMediaWifiOnly: false,
+  },
+  reducers: {
+    applySettings: (state, { payload }) => ({ ...state, ...payload }),
+  },
+});
+
+export const { applySettings } = settingsSlice.actions;
+export default settingsSlice.reducer;
