@@ -21,9 +21,9 @@ export const createCameraImport = context => {
   const deletePendingOwner = executor =>
     deleteSetting(executor, PENDING_OWNER_SETTING);
 
-  /** Includes the copies whose paths the picker never returns. */
+  /** Includes copies whose paths the picker never returns. Failures wait for launch. */
   const removeTemporaryFiles = async () => {
-    const paths = await imagePicker.listTemporaryFiles();
+    const paths = await imagePicker.listTemporaryFiles().catch(() => []);
     await Promise.allSettled(
       paths.map(path => imagePicker.removeTemporaryFile(path)),
     );

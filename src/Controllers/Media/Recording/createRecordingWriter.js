@@ -21,7 +21,7 @@ const KINDS = { interview: 'audio', plant: 'voiceNote' };
  * step, because timers stop while the screen is locked.
  */
 export const createRecordingWriter = (context, { owner, onWriteError }) => {
-  const { services, database, maxFileBytes = MAX_MEDIA_BYTES } = context;
+  const { services, database } = context;
   const queue = createWriteQueue();
   const mediaIds = [];
   const blocks = [];
@@ -59,7 +59,7 @@ export const createRecordingWriter = (context, { owner, onWriteError }) => {
     const { chunkWriter } = file;
     queue.addWrite(() => chunkWriter.writeFrame(plaintext));
     file.bytes += plaintext.length + FRAME_OVERHEAD_BYTES;
-    if (file.bytes + FULL_FRAME_BYTES > maxFileBytes) {
+    if (file.bytes + FULL_FRAME_BYTES > MAX_MEDIA_BYTES) {
       queueClose(file);
       openFile();
     }
@@ -70,7 +70,8 @@ export const createRecordingWriter = (context, { owner, onWriteError }) => {
     blockCount += 1;
     if (blocks.length === BLOCKS_PER_FRAME) {
       queueFrame();
-      queue.flushWrites().catch(onWriteError);
+      // One retry, so that a transient error does not pause a pocketed phone.
+      queue.flushWrites().catch(queue.flushWrites).catch(onWriteError);
     }
   });
 
