@@ -60,9 +60,6 @@ class DirectoryStorage:
     def abort_multipart_upload(self, key: str, multipart_id: str) -> None:
         shutil.rmtree(self.multipart_directory / multipart_id, ignore_errors=True)
 
-    def check_availability(self) -> None:
-        self.objects_directory.mkdir(parents=True, exist_ok=True)
-
 
 def write_atomically(path: Path, chunks: Iterable[bytes]) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)

@@ -5,20 +5,27 @@ from importlib import import_module
 import click
 from flask import Flask
 
+from vereda.accounts.commands import accounts_commands
+from vereda.api.setup import init_api
+
 # Modules that define tables or tasks, imported so that Alembic and Celery know them.
 MODULE_NAMES = [
     "vereda.accounts.models",
     "vereda.corrections.models",
     "vereda.deletion.models",
+    "vereda.deletion.tasks",
     "vereda.forms.models",
     "vereda.interviews.models",
     "vereda.mail",
     "vereda.media.models",
+    "vereda.media.tasks",
     "vereda.plants.models",
     "vereda.projects.models",
 ]
 
-COMMAND_GROUPS: list[click.Group] = []
+COMMAND_GROUPS: list[click.Group] = [
+    accounts_commands,
+]
 
 
 def register_features(app: Flask) -> None:
@@ -26,3 +33,4 @@ def register_features(app: Flask) -> None:
         import_module(module_name)
     for command_group in COMMAND_GROUPS:
         app.cli.add_command(command_group)
+    init_api(app)

@@ -6,6 +6,8 @@ from uuid import UUID
 from blinker import Namespace
 from flask import current_app
 
+from vereda.media.models import MediaFile
+
 ItemType = Literal["interview", "plant"]
 
 item_received = Namespace().signal("item-received")
@@ -22,3 +24,16 @@ def send_item_received(
         project_id=project_id,
         author_id=author_id,
     )
+
+
+def send_media_received(media_file: MediaFile) -> None:
+    """Announce the owner of a file that was stored or processed."""
+    owner_ids: dict[ItemType, UUID | None] = {
+        "interview": media_file.interview_id,
+        "plant": media_file.plant_id,
+    }
+    for item_type, item_id in owner_ids.items():
+        if item_id is not None:
+            send_item_received(
+                item_type, item_id, project_id=media_file.project_id, author_id=media_file.author_id
+            )

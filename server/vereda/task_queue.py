@@ -1,6 +1,7 @@
 """The Celery application, whose tasks run inside the Flask application context."""
 
 import logging
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
@@ -23,7 +24,20 @@ CELERY_CONFIG: dict[str, Any] = {
         "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
         "socket_timeout": BROKER_TIMEOUT_SECONDS,
     },
-    "beat_schedule": {},
+    "beat_schedule": {
+        "process-pending-media": {
+            "task": "vereda.media.tasks.process_pending_media",
+            "schedule": timedelta(minutes=5),
+        },
+        "delete-pending-objects": {
+            "task": "vereda.deletion.tasks.delete_pending_objects",
+            "schedule": timedelta(minutes=5),
+        },
+        "remove-abandoned-uploads": {
+            "task": "vereda.media.tasks.remove_abandoned_uploads",
+            "schedule": timedelta(hours=1),
+        },
+    },
 }
 
 

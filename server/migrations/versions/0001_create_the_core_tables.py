@@ -438,7 +438,7 @@ def upgrade() -> None:
     op.create_table(
         "media_uploads",
         sa.Column("file_key", sa.LargeBinary(), nullable=False),
-        sa.Column("multipart_id", sa.Text(), nullable=False),
+        sa.Column("multipart_id", sa.Text(), nullable=True),
         sa.Column("part_etags", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "last_activity_at",

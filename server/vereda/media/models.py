@@ -54,7 +54,8 @@ class MediaUpload(MediaColumns, Model):
     __table_args__ = (CheckConstraint(ONE_OWNER_CONDITION, "one_owner"),)
 
     file_key: Mapped[bytes]
-    multipart_id: Mapped[str]
+    # None until the first part arrives.
+    multipart_id: Mapped[str | None]
     # ETags by part number; JSON keys are strings.
     part_etags: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
     last_activity_at: Mapped[Timestamp]

@@ -46,9 +46,6 @@ class ObjectStorage(Protocol):
     def abort_multipart_upload(self, key: str, multipart_id: str) -> None:
         """Discard the multipart upload if it exists."""
 
-    def check_availability(self) -> None:
-        """Raise StorageUnavailableError unless the bucket answers."""
-
 
 def get_storage() -> ObjectStorage:
     storage: ObjectStorage = current_app.extensions["storage"]

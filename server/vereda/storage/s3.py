@@ -107,12 +107,6 @@ class S3Storage:
         with suppress(MultipartUploadLostError), translate_errors(key):
             self.client.abort_multipart_upload(Bucket=self.bucket, Key=key, UploadId=multipart_id)
 
-    def check_availability(self) -> None:
-        try:
-            self.client.head_bucket(Bucket=self.bucket)
-        except (BotoCoreError, ClientError) as error:
-            raise StorageUnavailableError(f"bucket {self.bucket}: {error}") from error
-
 
 def read_chunks(key: str, body: StreamingBody) -> Iterator[bytes]:
     with translate_errors(key), closing(body):

@@ -1,0 +1,65 @@
+"""The blueprint class of every API resource."""
+
+import json
+from collections import defaultdict
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+from flask import Request, request
+from flask_smorest import Blueprint
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
+
+from vereda.api.authentication import authenticate_request
+from vereda.api.errors import ERRORS, ApiError
+from vereda.api.schemas import ErrorSchema
+from vereda.config import MEBIBYTE
+
+MAX_BODY_SIZE = 8 * MEBIBYTE
+
+View = TypeVar("View", bound=Callable[..., Any])
+
+
+class JsonBodyParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        try:
+            return json.loads(req.get_data())
+        # json raises RecursionError for deep nesting, and a plain ValueError for a huge integer.
+        except (ValueError, RecursionError) as error:
+            raise ApiError("invalid_request", "body is not valid JSON") from error
+
+
+class ApiBlueprint(Blueprint):
+    """Limits the body's size and, unless `is_public`, requires an access token."""
+
+    ARGUMENTS_PARSER = JsonBodyParser()
+
+    def __init__(self, name: str, *, description: str, is_public: bool = False) -> None:
+        super().__init__(f"{name}_api", __name__, description=description)
+        self.before_request(read_body)
+        if not is_public:
+            self.before_request(authenticate_request)
+
+    def errors(self, *codes: str) -> Callable[[View], View]:
+        """Document the error codes that a route returns besides the general ones."""
+        codes_by_status = defaultdict(list)
+        for code in codes:
+            codes_by_status[ERRORS[code][0]].append(code)
+
+        def decorate(view: View) -> View:
+            for status, status_codes in codes_by_status.items():
+                description = ", ".join(status_codes)
+                view = self.alt_response(status, schema=ErrorSchema, description=description)(view)
+            return view
+
+        return decorate
+
+
+def read_body() -> None:
+    """Read the whole body before any other work.
+
+    A slow upload then holds no database connection, and a refusal reaches the phone as a
+    response and not as a connection reset.
+    """
+    request.max_content_length = MAX_BODY_SIZE
+    request.get_data()
