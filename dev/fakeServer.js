@@ -11,8 +11,11 @@ import { createHttpAdapter, startHttpServer } from './fakeServer/transports';
  * project. Reach it in-process through `httpAdapter`, or on a loopback port
  * through `listen()`.
  */
-export const createFakeServer = ({ projects = demoProjects } = {}) => {
-  const state = createState({ accounts, projects });
+export const createFakeServer = ({
+  projects = demoProjects,
+  redirectUri = 'org.vereda.app://auth',
+} = {}) => {
+  const state = createState({ accounts, projects, redirectUri });
   const faults = createFaults(state);
   const handleRequest = request =>
     faults.handleRequest(request, () => routeRequest(state, request));

@@ -7,9 +7,9 @@ import {
   createJsonResponse,
 } from './responses';
 
-const REDIRECT_URI = 'org.vereda.app://auth';
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
-const SIGN_IN_PAGE = `<!doctype html><title>Vereda</title><form method="post">
+const SIGN_IN_PAGE = `<!doctype html><title>Vereda</title>
+<link rel="icon" href="data:,"><form method="post">
 <label>Email <input name="email"></label>
 <label>Password <input name="password" type="password"></label>
 <button type="submit">Sign in</button></form>`;
@@ -22,22 +22,22 @@ const describeTokens = ({ user, refreshToken }, accessToken, lifetimeMs) => ({
   expiresAt: new Date(Date.now() + lifetimeMs).toISOString(),
 });
 
-const requireSignInQuery = query => {
+const requireSignInQuery = (state, query) => {
   if (!query.state || !query.codeChallenge) {
     throw new ApiError('invalid_request', 'state or codeChallenge is missing');
   }
-  if (query.redirectUri !== REDIRECT_URI) {
+  if (query.redirectUri !== state.redirectUri) {
     throw new ApiError('invalid_request', 'redirectUri is not configured');
   }
 };
 
-export const showSignInPage = ({ query }) => {
-  requireSignInQuery(query);
+export const showSignInPage = ({ state, query }) => {
+  requireSignInQuery(state, query);
   return createHtmlResponse(SIGN_IN_PAGE);
 };
 
 export const submitSignIn = ({ state, query, request }) => {
-  requireSignInQuery(query);
+  requireSignInQuery(state, query);
   const form = new URLSearchParams(request.body.toString());
   const user = state.users.find(({ email }) => email === form.get('email'));
   if (!user || user.password !== form.get('password')) {
@@ -49,7 +49,9 @@ export const submitSignIn = ({ state, query, request }) => {
   // This access token is never registered, so the link alone opens nothing.
   const tokens = describeTokens(session, randomUUID(), 0);
   const linkQuery = new URLSearchParams({ ...tokens, state: query.state });
-  return createEmptyResponse(302, { location: `${REDIRECT_URI}?${linkQuery}` });
+  return createEmptyResponse(302, {
+    location: `${state.redirectUri}?${linkQuery}`,
+  });
 };
 
 export const refreshTokens = ({ state, body }) => {

@@ -11,7 +11,8 @@ export const createItemTables = () => ({
   media: new Map(),
 });
 
-export const createState = ({ accounts, projects }) => ({
+export const createState = ({ accounts, projects, redirectUri }) => ({
+  redirectUri,
   users: accounts.map(account => ({ ...account, id: randomUUID() })),
   projects: copyJson(projects).map(({ forms, ...project }) => ({
     useCategories: [],

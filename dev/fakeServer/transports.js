@@ -4,6 +4,12 @@ import { buffer as readStream } from 'node:stream/consumers';
 
 import axios, { AxiosError, AxiosHeaders, CanceledError } from 'axios';
 
+const CORS_HEADERS = {
+  'access-control-allow-origin': '*',
+  'access-control-allow-headers': 'authorization, content-type',
+  'access-control-allow-methods': 'GET, POST, PUT',
+};
+
 const createRequest = ({ method, url, headers, body }) => {
   const { pathname, searchParams } = new URL(url, 'http://localhost');
   return {
@@ -51,13 +57,19 @@ export const createHttpAdapter = handleRequest => async config => {
 export const startHttpServer = async (handleRequest, port) => {
   const server = http.createServer(async (incoming, outgoing) => {
     const { method, url, headers } = incoming;
+    if (method === 'OPTIONS') {
+      outgoing.writeHead(204, CORS_HEADERS).end();
+      return;
+    }
     // Reading fails when the client disconnects before the end of its body.
     const body = await readStream(incoming).catch(() => null);
     const response =
       body &&
       (await handleRequest(createRequest({ method, url, headers, body })));
     if (response) {
-      outgoing.writeHead(response.status, response.headers).end(response.body);
+      outgoing
+        .writeHead(response.status, { ...CORS_HEADERS, ...response.headers })
+        .end(response.body);
     } else {
       outgoing.destroy();
     }

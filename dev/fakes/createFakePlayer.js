@@ -1,6 +1,6 @@
 /**
  * Plays at the pace of `clock`. The optional `speaker` makes it audible:
- * {play(samples, sampleRate, delayS), stop()}.
+ * {play(samples, sampleRate), stop()}.
  */
 export const createFakePlayer = ({ clock, speaker }) => {
   const timerIds = new Set();
@@ -29,7 +29,7 @@ export const createFakePlayer = ({ clock, speaker }) => {
       const { sampleRate, onBufferEnded } = options;
       const durationMs = (samples.length / sampleRate) * 1000;
       const delayMs = getRemainingMs();
-      speaker?.play(samples, sampleRate, delayMs / 1000);
+      speaker?.play(samples, sampleRate);
       buffers.push(samples);
       queuedDurationMs += durationMs;
       queueEndTime = clock.getNow() + delayMs + durationMs;

@@ -1,0 +1,75 @@
+import { expect } from '@playwright/test';
+
+import { RESEARCHER } from '../../__tests__/support/accounts';
+
+export const submitCredentials = async (page, { email, password }) => {
+  await page.locator('[name="email"]').fill(email);
+  await page.locator('[name="password"]').fill(password);
+  await page.locator('[name="password"]').press('Enter');
+};
+
+const readStorageText = async () => {
+  const readRequest = request =>
+    new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+  const texts = [JSON.stringify({ ...localStorage })];
+  for (const { name } of await indexedDB.databases()) {
+    const database = await readRequest(indexedDB.open(name));
+    const store = database.transaction('files').objectStore('files');
+    const files = await readRequest(store.getAll());
+    texts.push(...files.map(bytes => new TextDecoder().decode(bytes)));
+  }
+  return texts.join('\n');
+};
+
+/** Drives the preview in `page`. */
+export const createPhone = ({ page, previewUrl, t }) => {
+  const waitForLaunch = () => page.waitForFunction(() => window.preview);
+  const open = async () => {
+    await page.goto(previewUrl);
+    await waitForLaunch();
+  };
+
+  const openSignInPage = async () => {
+    const popup = page.waitForEvent('popup');
+    await page.getByRole('button', { name: t('signIn.action') }).click();
+    return popup;
+  };
+
+  return {
+    open,
+    /** Taps "Sign in" and returns the browser page that opens. */
+    openSignInPage,
+    signIn: async (account = RESEARCHER) => {
+      await submitCredentials(await openSignInPage(), account);
+      await expect(page.getByText(t('signIn.tagline'))).toHaveCount(0);
+    },
+    /** Kills the app without warning, then launches it again. */
+    forceQuit: async () => {
+      await page.evaluate(() => window.preview.device.forceQuit());
+      await open();
+    },
+    /** Takes the settings of dev/preview/public/deviceSettings.js. */
+    setDevice: settings =>
+      page.evaluate(values => window.preview.updateSettings(values), settings),
+    /** Delivers durationS seconds of audio to the open microphone at once. */
+    emitAudio: durationS =>
+      page.evaluate(value => window.preview.emitAudio(value), durationS),
+    /**
+     * Runs task({controllers, store, device, emitAudio}, argument) in the page
+     * without the UI, then relaunches the app. `task` can use no closure.
+     */
+    seed: (task, argument) =>
+      page.evaluate(
+        `window.preview.runHeadless(app => (${task})(app, ${JSON.stringify(
+          argument,
+        )}))`,
+      ),
+    query: (sql, parameters) =>
+      page.evaluate(
+        args => window.preview.device.database.query(...args),
+        [sql, parameters],
+      ),
+    /** Every stored byte of the device, decoded as UTF-8. */
+    readStorageText: () => page.evaluate(readStorageText),
+  };
+};
