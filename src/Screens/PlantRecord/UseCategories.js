@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import useControllers from '../../Hooks/useControllers';
+import useLabel from '../../Hooks/useLabel';
+import { toggleItem } from '../../Utils/arrays';
+import Chip from './Chip';
+import ChipGroup from './ChipGroup';
+
+const COLLAPSED_CATEGORY_COUNT = 4;
+
+/** The project's use categories. Until expanded, it shows the first few and the selected ones. */
+const UseCategories = ({ selectedIds, isReadOnly }) => {
+  const { t } = useTranslation();
+  const getLabel = useLabel();
+  const { plantEditor } = useControllers();
+  const categories = useSelector(state => state.plantEditor.useCategories);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const isOffered = index =>
+    !isReadOnly && (isExpanded || index < COLLAPSED_CATEGORY_COUNT);
+  const shownCategories = categories.filter(
+    ({ id }, index) => isOffered(index) || selectedIds.includes(id),
+  );
+  const hiddenCount = categories.length - shownCategories.length;
+
+  if (shownCategories.length === 0) {
+    return null;
+  }
+  return (
+    <View role="group" accessibilityLabel={t('plant.useCategories')}>
+      <ChipGroup>
+        {shownCategories.map(({ id, label }) => (
+          <Chip
+            key={id}
+            label={getLabel(label)}
+            isSelected={selectedIds.includes(id)}
+            disabled={isReadOnly}
+            onPress={() =>
+              plantEditor.changePlant({
+                useCategoryIds: toggleItem(selectedIds, id),
+              })
+            }
+          />
+        ))}
+        {hiddenCount > 0 && !isReadOnly && (
+          <Chip
+            icon="chevron-down"
+            label={t('plant.moreCategories', { total: hiddenCount })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ChipGroup>
+    </View>
+  );
+};
+
+export default UseCategories;
