@@ -7,6 +7,7 @@ from flask import Flask
 
 from vereda.accounts.commands import accounts_commands
 from vereda.api.setup import init_api
+from vereda.console.setup import init_console
 
 # Modules that define tables or tasks, imported so that Alembic and Celery know them.
 MODULE_NAMES = [
@@ -34,3 +35,4 @@ def register_features(app: Flask) -> None:
     for command_group in COMMAND_GROUPS:
         app.cli.add_command(command_group)
     init_api(app)
+    init_console(app)

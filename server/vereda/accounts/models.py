@@ -1,3 +1,4 @@
+from hashlib import sha256
 from uuid import UUID
 
 from flask_login import UserMixin
@@ -19,6 +20,10 @@ class User(UserMixin, Model):
     # Set by `flask accounts create-admin`. It grants no access to any project's data.
     is_server_admin: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[Timestamp]
+
+    def get_id(self) -> str:
+        """Return the id in browser sessions and reset links, which changes with the password."""
+        return f"{self.id}:{sha256(self.password_hash.encode()).hexdigest()[:32]}"
 
 
 class DeviceSession(Model):

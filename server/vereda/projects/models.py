@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Literal
 from uuid import UUID
 
@@ -65,6 +65,10 @@ class Invitation(Model):
 
     project: Mapped[Project] = relationship()
     invited_by: Mapped[User] = relationship()
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= datetime.now(UTC)
 
 
 class UseCategory(Model):

@@ -1,0 +1,43 @@
+"""Changing and resetting a password."""
+
+from flask import current_app
+from flask_babel import gettext
+from itsdangerous import BadData, URLSafeTimedSerializer
+from sqlalchemy import delete
+
+from vereda.accounts.models import DeviceSession, User
+from vereda.accounts.service import hash_password
+from vereda.accounts.web_sessions import load_user
+from vereda.console.urls import build_public_url
+from vereda.database import db
+from vereda.mail import send_mail
+from vereda.task_queue import enqueue_task
+
+RESET_LINK_MAX_AGE_S = 60 * 60
+
+
+def replace_password(user: User, password: str) -> None:
+    """Set the password, which signs out every browser and phone. The caller commits."""
+    user.password_hash = hash_password(password)
+    db.session.execute(delete(DeviceSession).filter_by(user_id=user.id))
+
+
+def create_reset_serializer() -> URLSafeTimedSerializer:
+    return URLSafeTimedSerializer(current_app.config["SECRET_KEY"], salt="password-reset")
+
+
+def send_reset_link(user: User) -> None:
+    token = create_reset_serializer().dumps(user.get_id())
+    paragraphs = [
+        gettext("Open this link within an hour to choose a new password for Vereda:"),
+        build_public_url("entrance.reset_password", token=token),
+        gettext("If you did not ask for it, ignore this message. Your password stays the same."),
+    ]
+    enqueue_task(send_mail, user.email, gettext("Reset your password"), "\n\n".join(paragraphs))
+
+
+def find_user_by_reset_token(token: str) -> User | None:
+    try:
+        return load_user(create_reset_serializer().loads(token, max_age=RESET_LINK_MAX_AGE_S))
+    except BadData:
+        return None

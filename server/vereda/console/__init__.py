@@ -1,0 +1,1 @@
+"""What every web page shares: layout, access checks, translations and security."""

@@ -1,0 +1,120 @@
+.shell {
+  display: grid;
+  grid-template-columns: 15.75rem minmax(0, 1fr);
+  min-height: 100dvh;
+}
+.page {
+  display: flex;
+  flex-direction: column;
+  gap: 20px;
+  width: 100%;
+  max-width: 80rem;
+  margin-inline: auto;
+  padding: 28px 36px 56px;
+}
+.page:focus {
+  outline: none;
+}
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px 24px;
+  align-items: center;
+  justify-content: space-between;
+}
+.page-heading {
+  display: grid;
+  flex: 1 1 16rem;
+  gap: 2px;
+  min-width: 0;
+}
+.breadcrumb,
+.breadcrumb a {
+  color: var(--muted);
+}
+.breadcrumb a:not(:hover) {
+  text-decoration-color: var(--border);
+}
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 16px;
+  color: var(--muted);
+  font-size: 0.9375rem;
+}
+.page-heading .facts {
+  margin-top: 6px;
+}
+.facts > * {
+  display: inline-flex;
+  gap: 4px;
+  align-items: center;
+}
+.facts .icon {
+  width: 1.25em;
+  height: 1.25em;
+}
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
+.stack.tight {
+  gap: 8px;
+}
+.stack.loose {
+  gap: 24px;
+}
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 12px;
+  align-items: center;
+}
+.row.spread {
+  justify-content: space-between;
+}
+.row.end {
+  justify-content: flex-end;
+}
+.grow {
+  flex: 1;
+  min-width: 0;
+}
+.narrow {
+  width: 100%;
+  max-width: 40rem;
+}
+.columns {
+  display: grid;
+  grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+  gap: 24px 20px;
+  align-items: start;
+}
+.skip-link {
+  position: fixed;
+  z-index: 10;
+  top: 8px;
+  left: 8px;
+}
+.skip-link:not(:focus) {
+  translate: 0 -200%;
+}
+@media (width < 70rem) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+@media (width < 54rem) {
+  .shell {
+    grid-template: auto 1fr / minmax(0, 1fr);
+  }
+  .page {
+    gap: 16px;
+    padding: 20px 16px 40px;
+  }
+  .page h1 {
+    font-size: 1.625rem;
+  }
+}

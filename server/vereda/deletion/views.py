@@ -1,0 +1,28 @@
+"""Deletion of received data by an administrator."""
+
+from uuid import UUID
+
+from flask import flash, redirect, url_for
+from flask.typing import ResponseReturnValue
+from flask_babel import gettext
+
+from vereda.console.access import create_project_blueprint, get_visible_or_404
+from vereda.deletion import service
+from vereda.interviews.models import Interview
+from vereda.plants.models import PlantRecord
+
+blueprint = create_project_blueprint("deletion", __name__, is_admin_only=True)
+
+
+@blueprint.post("/interviews/<uuid:interview_id>/delete")
+def delete_interview(interview_id: UUID) -> ResponseReturnValue:
+    service.delete_interview(get_visible_or_404(Interview, interview_id))
+    flash(gettext("The interview was deleted, with its plant records and media."), "success")
+    return redirect(url_for("interview_pages.list_interviews"))
+
+
+@blueprint.post("/plants/<uuid:plant_id>/delete")
+def delete_plant(plant_id: UUID) -> ResponseReturnValue:
+    service.delete_plant(get_visible_or_404(PlantRecord, plant_id))
+    flash(gettext("The plant record was deleted, with its media."), "success")
+    return redirect(url_for("plant_pages.list_plants"))

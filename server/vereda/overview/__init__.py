@@ -1,0 +1,1 @@
+"""The overview of what a project has received."""

@@ -1,0 +1,48 @@
+"""The list and the detail page of received plant records."""
+
+from uuid import UUID
+
+from flask import render_template
+from sqlalchemy.orm import joinedload, selectinload
+
+from vereda.console.access import create_project_blueprint, get_visible_or_404
+from vereda.console.filters import get_researcher_options, select_requested
+from vereda.console.pagination import paginate_items
+from vereda.corrections.service import list_corrections_by_field
+from vereda.media.models import MediaFile
+from vereda.media.summary import summarize_media
+from vereda.plants.display import PLANT_FIELD_LABELS, format_plant_value, format_use_categories
+from vereda.plants.models import PlantRecord
+
+blueprint = create_project_blueprint("plant_pages", __name__)
+blueprint.add_app_template_filter(format_use_categories, "use_categories")
+
+
+@blueprint.get("/plants")
+def list_plants() -> str:
+    query = select_requested(PlantRecord).options(
+        selectinload(PlantRecord.author),
+        selectinload(PlantRecord.interview),
+        selectinload(PlantRecord.media_files).defer(MediaFile.peaks),
+    )
+    return render_template(
+        "plants/list.html",
+        page=paginate_items(PlantRecord, query),
+        researchers=get_researcher_options(),
+        summarize_media=summarize_media,
+    )
+
+
+@blueprint.get("/plants/<uuid:plant_id>")
+def show_plant(plant_id: UUID) -> str:
+    plant = get_visible_or_404(
+        PlantRecord, plant_id, joinedload(PlantRecord.author), joinedload(PlantRecord.interview)
+    )
+    return render_template(
+        "plants/detail.html",
+        plant=plant,
+        field_labels=PLANT_FIELD_LABELS,
+        corrections=list_corrections_by_field(plant),
+        plant_media=summarize_media(plant),
+        format_plant_value=format_plant_value,
+    )
