@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Holds `{controllers, clock}`. */
+/** Holds the result of getAppInstance. */
 export const AppContext = createContext(null);

@@ -38,7 +38,7 @@ const ActionRow = ({
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
-        {description && (
+        {Boolean(description) && (
           <Text variant="secondary" color="muted">
             {description}
           </Text>

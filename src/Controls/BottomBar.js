@@ -5,12 +5,18 @@ import useFullBleedStyle from '../Hooks/useFullBleedStyle';
 import useStyles from '../Hooks/useStyles';
 import { SPACING } from '../Themes/metrics';
 
-/** Holds a screen's main actions. With `isRow`, give each child `flex: 1`. */
+/**
+ * Holds a screen's main actions. With `isRow`, give each child `flex: 1`.
+ * Without children it only keeps content clear of the home indicator.
+ */
 const BottomBar = ({ isRow = false, isAboveTabs = false, children }) => {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const fullBleedStyle = useFullBleedStyle();
 
+  if (!children) {
+    return <View style={{ height: bottom }} />;
+  }
   return (
     <View
       style={[

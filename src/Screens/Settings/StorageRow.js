@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import ActionRow from '../../Controls/ActionRow';
+import useControllers from '../../Hooks/useControllers';
+import useFormat from '../../Hooks/useFormat';
+import { describeAudio } from './descriptions';
+
+const describeFreeSpace = ({ level, remainingRecordingS }, t) => {
+  if (level === 'full') {
+    return t('settings.storageFull');
+  }
+  return remainingRecordingS === null
+    ? undefined
+    : t('settings.room', { audio: describeAudio(remainingRecordingS, t) });
+};
+
+const StorageRow = () => {
+  const { t } = useTranslation();
+  const { storage } = useControllers();
+  const { formatBytes } = useFormat();
+  const status = useSelector(state => state.storage);
+
+  useEffect(() => {
+    storage.refreshStorage();
+  }, [storage]);
+
+  return (
+    <ActionRow
+      icon={status.level === 'ok' ? 'shield-lock-outline' : 'alert-outline'}
+      color={status.level === 'ok' ? 'text' : 'warning'}
+      title={
+        status.storedBytes > 0
+          ? t('settings.stored', { size: formatBytes(status.storedBytes) })
+          : t('settings.nothingStored')
+      }
+      description={describeFreeSpace(status, t)}
+    />
+  );
+};
+
+export default StorageRow;

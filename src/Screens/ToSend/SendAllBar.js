@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import BottomBar from '../../Controls/BottomBar';
+import Button from '../../Controls/Button';
+import useFormat from '../../Hooks/useFormat';
+import { selectCanCallApi } from '../../Redux/sessionSlice';
+import { joinDetails } from '../../Utils/formatters';
+import { listJobs } from './outboxGroups';
+import useSendActions from './useSendActions';
+
+const SendAllBar = ({ outbox: { items, countByState, remainingBytes } }) => {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormat();
+  const { sendAll } = useSendActions();
+  const canCallApi = useSelector(selectCanCallApi);
+  const hasQueuedItems =
+    countByState.complete + countByState.sending > 0 ||
+    items.some(item => listJobs(item).length > 0);
+
+  return (
+    <BottomBar isAboveTabs>
+      <Button
+        icon="tray-arrow-up"
+        title={joinDetails(
+          t('toSend.sendAll'),
+          remainingBytes > 0 && formatBytes(remainingBytes),
+        )}
+        disabled={!canCallApi || !hasQueuedItems}
+        onPress={sendAll}
+      />
+    </BottomBar>
+  );
+};
+
+export default SendAllBar;
