@@ -76,7 +76,7 @@ export const startRealServer = async ({ isEmpty, previewPort } = {}) => {
   child.stdout.on('data', chunk => (output += chunk));
   child.stderr.on('data', chunk => (output += chunk));
 
-  const stop = async () => {
+  const close = async () => {
     child.kill();
     await exited;
     await dropDatabase(databaseName);
@@ -85,14 +85,14 @@ export const startRealServer = async ({ isEmpty, previewPort } = {}) => {
   };
 
   if (!(await waitForHealth(url, () => child.exitCode !== null))) {
-    await stop();
+    await close();
     throw new Error(`The server exited before it was ready:\n${output}`);
   }
 
   return {
     url,
     dataDirectory,
-    stop,
+    close,
     getOutput: () => output,
     /** Returns the rows; parameters are $1, $2 and so on. */
     query: (sql, parameters) => queryDatabase(databaseName, sql, parameters),

@@ -41,7 +41,7 @@ export const submitSignIn = ({ state, query, request }) => {
   const form = new URLSearchParams(request.body.toString());
   const user = state.users.find(({ email }) => email === form.get('email'));
   if (!user || user.password !== form.get('password')) {
-    return createHtmlResponse(SIGN_IN_PAGE, 401);
+    return createHtmlResponse(SIGN_IN_PAGE);
   }
   const { codeChallenge } = query;
   const session = { user, codeChallenge, refreshToken: randomUUID() };

@@ -18,6 +18,9 @@ export const createControls = state => {
     state.deletedIds.add(id);
     state.interviews.delete(id);
     state.plants.delete(id);
+    [...state.plants.values()]
+      .filter(plant => plant.interviewId === id)
+      .forEach(plant => deleteItem(plant.id));
     [...state.media.values()]
       .filter(media => media.ownerId === id)
       .forEach(media => state.deletedIds.add(media.id));
@@ -50,7 +53,7 @@ export const createControls = state => {
     expireUploads: () =>
       [...state.media.values()]
         .filter(media => !media.content)
-        .forEach(media => Object.assign(media, { uploadId: null, parts: {} })),
+        .forEach(media => state.media.delete(media.id)),
     /** Deletes an interview, plant or media file and leaves its tombstone. */
     deleteItem,
     /** Forgets every item, as a restore from an earlier backup does. */

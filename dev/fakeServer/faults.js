@@ -1,4 +1,4 @@
-import { findUpload, PART_BYTES } from './mediaRoutes';
+import { PART_BYTES } from './mediaRoutes';
 import { createHtmlResponse, createJsonResponse } from './responses';
 
 const PART_REQUEST = /^PUT \/media\/uploads\/([^/]+)\/parts\/(\d+)$/;
@@ -10,7 +10,7 @@ const matchesLine = (pattern, { line }) =>
 /** The offset in a part's body at which its file reaches `percentage`. */
 const findDropOffset = (state, request, percentage) => {
   const [, uploadId, partNumber] = request.line.match(PART_REQUEST) ?? [];
-  const upload = uploadId && findUpload(state, uploadId);
+  const upload = state.media.get(uploadId);
   if (!upload) {
     return null;
   }

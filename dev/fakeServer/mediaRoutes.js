@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { decryptFile } from './decryptFile';
 import { ApiError, createJsonResponse } from './responses';
 import { getOwnItem, requireNotDeleted } from './state';
@@ -16,14 +14,8 @@ const listPartNumbers = media =>
 const listPartsDone = media =>
   listPartNumbers(media).filter(number => media.content || media.parts[number]);
 
-export const findUpload = (state, uploadId) =>
-  [...state.media.values()].find(media => media.uploadId === uploadId);
-
-const getOwnUpload = (context, uploadId) => {
-  const { state } = context;
-  const mediaId = findUpload(state, uploadId)?.id;
-  return getOwnItem(context, state.media, mediaId, 'upload_not_found');
-};
+const getOwnUpload = (context, uploadId) =>
+  getOwnItem(context, context.state.media, uploadId, 'upload_not_found');
 
 export const createUpload = context => {
   const { state, user, body } = context;
@@ -40,16 +32,15 @@ export const createUpload = context => {
     parts: {},
     content: null,
   };
-  if (media.authorId !== user.id || media.ownerId !== body.ownerId) {
+  if (media.authorId !== user.id) {
     throw new ApiError('id_conflict');
   }
-  if (media.bytes !== body.bytes) {
+  if (['bytes', 'kind', 'ownerId'].some(name => media[name] !== body[name])) {
     throw new ApiError('media_changed');
   }
-  media.uploadId ??= randomUUID();
   media.fileKey = media.content ? null : body.fileKey;
   state.media.set(media.id, media);
-  return createJsonResponse({ uploadId: media.uploadId });
+  return createJsonResponse({ uploadId: media.id });
 };
 
 export const getUpload = (context, uploadId) =>

@@ -1,6 +1,7 @@
 import * as auth from './authRoutes';
 import * as items from './itemRoutes';
 import * as media from './mediaRoutes';
+import { findOperation, findViolation } from './openApi';
 import * as projects from './projectRoutes';
 import { ApiError, createJsonResponse } from './responses';
 
@@ -41,6 +42,16 @@ const parseJsonBody = ({ headers, body }) => {
   }
 };
 
+const readValidBody = request => {
+  const body = parseJsonBody(request);
+  const { requestBody } = findOperation(request.line);
+  const violation = requestBody && findViolation(requestBody, body);
+  if (violation) {
+    throw new ApiError('invalid_request', violation);
+  }
+  return body;
+};
+
 const callRoute = (state, request) => {
   for (const [pattern, handler] of Object.entries(ROUTES)) {
     const match = request.line.match(`^${pattern}$`);
@@ -49,7 +60,7 @@ const callRoute = (state, request) => {
         pattern in PUBLIC_ROUTES
           ? null
           : auth.authenticateRequest(state, request);
-      const body = parseJsonBody(request);
+      const body = readValidBody(request);
       const { query } = request;
       return handler(
         { state, request, query, body, session, user: session?.user },

@@ -1,8 +1,7 @@
 import { createRoot } from 'react-dom/client';
 
 import App from '../../App';
-import { createControllers } from '../../src/Controllers/createControllers';
-import { createStore } from '../../src/Redux/store';
+import { getAppInstance } from '../../src/Context/appInstance';
 import { createBrowserDevice } from '../fakes/browser/createBrowserDevice';
 import { generateSignal, SAMPLE_RATE } from '../fakes/generatedAudio';
 import { applyFontScale } from './applyFontScale';
@@ -18,6 +17,7 @@ const device = createBrowserDevice({
   usesBrowserInput: () => readSettings().usesBrowserInput,
 });
 let root = null;
+let services = null;
 
 const quitApp = () => {
   device.forceQuit();
@@ -28,18 +28,19 @@ const quitApp = () => {
 const launchApp = () => {
   quitApp();
   root = createRoot(container);
-  root.render(<App services={device.startProcess()} />);
+  services = device.startProcess();
+  root.render(<App services={services} />);
 };
+
+/** Runs `task` on the running app's controllers and store. */
+const run = task => task({ ...getAppInstance(services), ...window.preview });
 
 /** Runs `task` on the app's logic without its UI, then launches the app. */
 const runHeadless = async task => {
   quitApp();
-  const services = device.startProcess();
-  const store = createStore();
-  const translate = key => key;
-  const controllers = createControllers({ services, store, translate });
-  await controllers.launch.start();
-  const result = await task({ controllers, store, ...window.preview });
+  services = device.startProcess();
+  await getAppInstance(services).controllers.launch.start();
+  const result = await run(task);
   launchApp();
   return result;
 };
@@ -53,7 +54,7 @@ const emitAudio = durationS => {
 };
 
 // What the device panel and the Chromium tests control.
-window.preview = { device, emitAudio, runHeadless, updateSettings };
+window.preview = { device, emitAudio, run, runHeadless, updateSettings };
 
 applyFontScale(readSettings().fontScale);
 connectDeviceSettings(device);

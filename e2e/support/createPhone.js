@@ -29,6 +29,11 @@ export const createPhone = ({ page, previewUrl, t }) => {
     await waitForLaunch();
   };
 
+  const evaluateTask = (method, task, argument) => {
+    const call = `(${task})(app, ${JSON.stringify(argument)})`;
+    return page.evaluate(`window.preview.${method}(app => ${call})`);
+  };
+
   const openSignInPage = async () => {
     const popup = page.waitForEvent('popup');
     await page.getByRole('button', { name: t('signIn.action') }).click();
@@ -55,15 +60,12 @@ export const createPhone = ({ page, previewUrl, t }) => {
     emitAudio: durationS =>
       page.evaluate(value => window.preview.emitAudio(value), durationS),
     /**
-     * Runs task({controllers, store, device, emitAudio}, argument) in the page
-     * without the UI, then relaunches the app. `task` can use no closure.
+     * Runs task({controllers, store, device, emitAudio}, argument) in the page,
+     * on the running app. `task` can use no variable of the test.
      */
-    seed: (task, argument) =>
-      page.evaluate(
-        `window.preview.runHeadless(app => (${task})(app, ${JSON.stringify(
-          argument,
-        )}))`,
-      ),
+    run: (task, argument) => evaluateTask('run', task, argument),
+    /** Like run, without the UI; the app is launched again afterwards. */
+    seed: (task, argument) => evaluateTask('runHeadless', task, argument),
     query: (sql, parameters) =>
       page.evaluate(
         args => window.preview.device.database.query(...args),

@@ -33,7 +33,7 @@ export const test = base.extend({
       });
       await server.saveSnapshot();
       await use(server);
-      await server.stop();
+      await server.close();
     },
     { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
   ],
