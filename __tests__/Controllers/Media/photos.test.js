@@ -1,7 +1,9 @@
 import { createJpeg, decodeJpeg } from '../../../dev/fakes/node/jpegImages';
+import { decodeDataUri } from '../../support/media/images';
 import {
   acknowledgeInterviews,
   createMediaApp,
+  fillDiskAtNextImport,
   INTERVIEW,
   launchMediaApp,
   listMediaPaths,
@@ -14,8 +16,7 @@ const PHOTO = createJpeg();
 let app;
 let device;
 
-const decodeDataUri = uri =>
-  decodeJpeg(Buffer.from(uri.replace('data:image/jpeg;base64,', ''), 'base64'));
+const getWidth = uri => decodeJpeg(decodeDataUri(uri)).width;
 
 const expectPhotoCount = async (owner, photoCount) => {
   expect(await app.media.listMedia(owner)).toHaveLength(photoCount);
@@ -36,16 +37,6 @@ const openCamera = async owner => {
   return { result, closeCamera };
 };
 
-const fillDiskAtNextImport = () => {
-  const { readTemporaryFile } = device.imagePicker;
-  jest
-    .spyOn(device.imagePicker, 'readTemporaryFile')
-    .mockImplementationOnce(path => {
-      device.disk.setFreeBytes(100);
-      return readTemporaryFile(path);
-    });
-};
-
 beforeEach(async () => {
   app = await createMediaApp();
   ({ device } = app);
@@ -57,8 +48,8 @@ test('taking a photo stores it at 2048 px with a 384 px thumbnail', async () => 
   expect(await app.photos.takePhoto(PLANT)).toBe('added');
 
   const [{ id }] = await app.media.listMedia(PLANT);
-  expect(decodeDataUri(await app.photos.loadPhotoUri(id)).width).toBe(2048);
-  expect(decodeDataUri(await app.photos.loadThumbnailUri(id)).width).toBe(384);
+  expect(getWidth(await app.photos.loadPhotoUri(id))).toBe(2048);
+  expect(getWidth(await app.photos.loadThumbnailUri(id))).toBe(384);
 });
 
 test("picking photos removes the picker's hidden copies", async () => {
@@ -96,6 +87,16 @@ test.each([
   device.permissions.setStatus(permissionName, 'blocked');
 
   expect(await app.photos[command](PLANT)).toBe('added');
+});
+
+test('the photo is stored when the picker fails after the camera wrote it', async () => {
+  const { result, closeCamera } = await openCamera(PLANT);
+  await device.imagePicker.addTemporaryFile(PHOTO);
+
+  closeCamera(new Error('Resize failed'));
+
+  expect(await result).toBe('added');
+  await expectPhotoCount(PLANT, 1);
 });
 
 test('a double tap opens the camera once', async () => {
@@ -185,7 +186,7 @@ describe('kills', () => {
 
 describe('a disk that fills during encryption', () => {
   test('keeps the camera photo pending with nothing half written', async () => {
-    fillDiskAtNextImport();
+    fillDiskAtNextImport(device);
 
     expect(await app.photos.takePhoto(PLANT)).toBe('diskFull');
     expect(app.getState().storage.hasPendingPhoto).toBe(true);
@@ -194,7 +195,7 @@ describe('a disk that fills during encryption', () => {
   });
 
   test('attaches the pending photo when the app returns with free space', async () => {
-    fillDiskAtNextImport();
+    fillDiskAtNextImport(device);
     await app.photos.takePhoto(PLANT);
     device.lifecycle.setForeground(false);
     device.disk.setFull(false);
@@ -207,7 +208,7 @@ describe('a disk that fills during encryption', () => {
   });
 
   test('gives the pending photo to its own owner when another opens the camera', async () => {
-    fillDiskAtNextImport();
+    fillDiskAtNextImport(device);
     await app.photos.takePhoto(PLANT);
     app = await launchMediaApp(device);
     device.disk.setFull(false);
@@ -218,8 +219,19 @@ describe('a disk that fills during encryption', () => {
     await expectPhotoCount(PLANT, 1);
   });
 
+  test('drops the pending photo once consent is withdrawn', async () => {
+    fillDiskAtNextImport(device);
+    await app.photos.takePhoto(PLANT);
+    device.disk.setFreeBytes(100);
+    await withdrawConsent(app, 'photos');
+
+    await app.media.removeFiles([]);
+
+    await expectPhotoCount(PLANT, 0);
+  });
+
   test('removes the plain copies of a library photo', async () => {
-    fillDiskAtNextImport();
+    fillDiskAtNextImport(device);
 
     expect(await app.photos.pickPhotos(PLANT)).toBe('diskFull');
     await expectPhotoCount(PLANT, 0);

@@ -87,3 +87,13 @@ export const listMediaPaths = device =>
     .readSandboxFiles()
     .map(file => file.path)
     .filter(path => path.startsWith('files/media/'));
+
+export const fillDiskAtNextImport = device => {
+  const { readTemporaryFile } = device.imagePicker;
+  jest
+    .spyOn(device.imagePicker, 'readTemporaryFile')
+    .mockImplementationOnce(path => {
+      device.disk.setFreeBytes(100);
+      return readTemporaryFile(path);
+    });
+};

@@ -43,6 +43,8 @@ export const createMediaController = (
     await recording.discardRecordings(mediaIds);
     await playback.stopPlaybackOf(mediaIds);
     await mediaFiles.removeFiles(mediaIds);
+    // A deletion frees space, or takes away a pending photo's owner or consent.
+    await photos.retryIfPending();
     await storage.refreshStorage();
   };
 

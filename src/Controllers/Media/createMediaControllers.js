@@ -15,7 +15,7 @@ import { createRecordingController } from './Recording/createRecordingController
  * flushChanges}. Commands resolve with a status string instead of rejecting.
  */
 export const createMediaControllers = dependencies => {
-  const { services, store } = dependencies;
+  const { services } = dependencies;
   const permissions = createPermissionsController(dependencies);
   const storage = createStorageController(dependencies);
   const context = {
@@ -40,9 +40,7 @@ export const createMediaControllers = dependencies => {
     permissions.refreshPermissions();
     storage.refreshStorage();
     recording.refreshNotification();
-    if (store.getState().storage.hasPendingPhoto) {
-      photos.retryPendingPhoto();
-    }
+    photos.retryIfPending();
   });
 
   return { media, recording, playback, photos, location, permissions, storage };

@@ -71,7 +71,12 @@ export const createCameraImport = context => {
       executor => saveSetting(executor, PENDING_OWNER_SETTING, owner),
       { shouldNotify: false },
     );
-    return importCameraFile(owner, await imagePicker.takePhoto());
+    const paths = await imagePicker.takePhoto().catch(() => null);
+    if (paths) {
+      return importCameraFile(owner, paths);
+    }
+    // The picker can fail after the camera has written its file.
+    return (await importPendingPhoto()) === 'added' ? 'added' : 'failed';
   };
 
   return {

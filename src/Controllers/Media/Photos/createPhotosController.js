@@ -64,6 +64,12 @@ export const createPhotosController = context => {
 
   const retryPendingPhoto = () => runExclusive(camera.importPendingPhoto);
 
+  const retryIfPending = async () => {
+    if (context.store.getState().storage.hasPendingPhoto) {
+      await retryPendingPhoto();
+    }
+  };
+
   /** Does nothing during an import, whose files have no row yet. */
   const recoverPhotos = async () => {
     if (!mutex.isLocked()) {
@@ -103,6 +109,7 @@ export const createPhotosController = context => {
     takePhoto,
     pickPhotos,
     retryPendingPhoto,
+    retryIfPending,
     recoverPhotos,
     finishImports,
     discardPendingPhoto: () => runExclusive(camera.discardPendingPhoto),

@@ -19,6 +19,7 @@ export default [
   'CREATE INDEX media_files_by_owner ON media_files (ownerId, kind)',
   "CREATE INDEX media_files_recording ON media_files (id) WHERE state = 'recording'",
 
+  // frameCount and amplitudes are set for audio only.
   `CREATE TABLE media_chunks (
     mediaId TEXT NOT NULL REFERENCES media_files (id) ON DELETE CASCADE,
     chunkIndex INTEGER NOT NULL,
