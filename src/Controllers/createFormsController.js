@@ -24,6 +24,7 @@ export const createFormsController = ({
   credentials,
 }) => {
   const mutex = new Mutex();
+  let isCheckQueued = false;
 
   const selectChangedProjects = async projects => {
     const storedProjects = await listAvailableProjects(database);
@@ -84,7 +85,10 @@ export const createFormsController = ({
 
   /** Downloads what has changed. A failure is silent: the stored forms still work. */
   const checkForUpdates = async () => {
-    if (selectCanCallApi(store.getState()) && !mutex.isLocked()) {
+    if (selectCanCallApi(store.getState()) && !isCheckQueued) {
+      isCheckQueued = true;
+      await mutex.waitForUnlock();
+      isCheckQueued = false;
       await downloadForms({ isChangedOnly: true }).catch(() => {});
     }
   };

@@ -7,6 +7,7 @@ import {
 } from '../../Core/Database/interviewRepository';
 import { saveOwnerRefusal } from '../../Core/Database/ownerRepository';
 import { getInformantCode, isAnswered } from '../../Core/Forms/answerValues';
+import { createQuestionMap } from '../../Core/Forms/questionMap';
 import {
   collectConditionSourceIds,
   computeProgress,
@@ -98,10 +99,10 @@ export const createAnswerEditor = (
     ) {
       return null;
     }
-    const progress = computeProgress(form.questions, {
-      ...values,
-      [questionId]: value,
-    });
+    const progress = computeProgress(
+      form.questions,
+      createQuestionMap([...Object.entries(values), [questionId, value]]),
+    );
     return isEqual(progress.visibleQuestionIds, visibleQuestionIds)
       ? { answeredCount: progress.answeredCount }
       : progress;

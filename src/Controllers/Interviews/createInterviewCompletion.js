@@ -1,6 +1,7 @@
 import { listMediaFiles } from '../../Core/Database/mediaRepository';
 import { saveOwnerIsOpen } from '../../Core/Database/ownerRepository';
 import { listLinkedPlants } from '../../Core/Database/plantRepository';
+import { createQuestionMap } from '../../Core/Forms/questionMap';
 import { isPlantValid, listAnswerErrors } from '../../Core/Forms/validation';
 import { updateInterviewEditor } from '../../Redux/interviewEditorSlice';
 import { CORRECTION_DELAY_MS } from '../Sync/createJobQueue';
@@ -48,7 +49,7 @@ export const createInterviewCompletion = ({
       ? Object.entries(errors)
       : listAnswerErrors(form.questions, values);
     store.dispatch(
-      updateInterviewEditor({ errors: Object.fromEntries(errorEntries) }),
+      updateInterviewEditor({ errors: createQuestionMap(errorEntries) }),
     );
     return errorEntries.map(([questionId]) => questionId);
   };

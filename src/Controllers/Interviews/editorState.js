@@ -1,3 +1,4 @@
+import { createQuestionMap } from '../../Core/Forms/questionMap';
 import { computeProgress } from '../../Core/Forms/skipLogic';
 import { findValueError } from '../../Core/Forms/validation';
 
@@ -10,7 +11,7 @@ export const selectLiveDetails = ({ lat, lon, accuracyM, consent }) => ({
 });
 
 const collectValueErrors = (questions, values) =>
-  Object.fromEntries(
+  createQuestionMap(
     questions
       .map(question => [
         question.id,
@@ -20,7 +21,7 @@ const collectValueErrors = (questions, values) =>
   );
 
 const collectRefusals = answers =>
-  Object.fromEntries(
+  createQuestionMap(
     answers
       .filter(answer => answer.refusalCode !== null)
       .map(answer => [

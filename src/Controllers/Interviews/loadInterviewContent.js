@@ -1,6 +1,7 @@
 import { listAnswers } from '../../Core/Database/answerRepository';
 import { findForm } from '../../Core/Database/formRepository';
 import { findInterview } from '../../Core/Database/interviewRepository';
+import { createQuestionMap } from '../../Core/Forms/questionMap';
 
 /** Loads an interview with its own form version and answers; null if it is gone. */
 export const loadInterviewContent = async (executor, interviewId) => {
@@ -13,7 +14,7 @@ export const loadInterviewContent = async (executor, interviewId) => {
     interview,
     form: await findForm(executor, interview.formId, interview.formVersion),
     answers,
-    values: Object.fromEntries(
+    values: createQuestionMap(
       answers.map(answer => [answer.questionId, answer.value]),
     ),
   };

@@ -2,8 +2,9 @@ import { selectCanCallApi } from '../../Redux/sessionSlice';
 
 /** Decides when the sender runs. */
 export const createSyncController = ({ store, database, forms, sender }) => {
-  const runAllJobs = async options => {
-    await Promise.all([sender.runAllJobs(options), forms.checkForUpdates()]);
+  const runAllJobs = options => {
+    forms.checkForUpdates();
+    return sender.runAllJobs(options);
   };
 
   const resumeSending = () => runAllJobs();
