@@ -40,6 +40,8 @@ const createNumberFormatters = ({ t, language }) => {
     // Constructing a NumberFormat is slow on Hermes, and most rows need none.
     numberFormat ??= new Intl.NumberFormat(NUMBER_LOCALES[language], {
       maximumFractionDigits: 10,
+      // "20.000" would suggest typing a number that is ambiguous.
+      useGrouping: false,
     });
     return numberFormat.format(number);
   };
@@ -97,7 +99,7 @@ const createDateFormatters = ({ t, language, clock }) => {
   // Day.js parses YYYY-MM-DD as a local date, so no time zone shifts the day.
   const formatDate = isoDate => formatPattern(isoDate, t('format.datePattern'));
 
-  return { isToday, formatTime, formatDateTime, formatDate };
+  return { isToday, formatPattern, formatTime, formatDateTime, formatDate };
 };
 
 /** Returns the formatters of `language`. An instant is milliseconds or ISO 8601 text. */
