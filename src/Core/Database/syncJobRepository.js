@@ -1,8 +1,13 @@
 /** In sending order. The target of an 'answers' job is the interview's id. */
 const TARGET_TYPES = ['interview', 'answers', 'plant', 'media'];
 
-const isNotRecordingSql = ownerId => `NOT EXISTS (
-  SELECT 1 FROM media_files WHERE ownerId = ${ownerId} AND state = 'recording')`;
+// An acknowledged item takes no more media, so it waits for a running recording
+// and for a camera photo that a full disk has kept from being stored.
+const hasNoUnstoredMediaSql = ownerId => `
+  NOT EXISTS (SELECT 1 FROM media_files
+              WHERE ownerId = ${ownerId} AND state = 'recording')
+  AND NOT EXISTS (SELECT 1 FROM settings WHERE name = 'pendingPhotoOwner'
+                  AND json_extract(value, '$.id') = ${ownerId})`;
 
 const isAcknowledgedAndClosedSql = (table, id) => `EXISTS (
   SELECT 1 FROM ${table} AS parent
@@ -12,12 +17,12 @@ const isAcknowledgedAndClosedSql = (table, id) => `EXISTS (
 const READY_JOBS_SQL = {
   interview: `FROM sync_jobs CROSS JOIN interviews ON interviews.id = targetId
     WHERE targetType = 'interview' AND NOT isOpen
-      AND ${isNotRecordingSql('interviews.id')}`,
+      AND ${hasNoUnstoredMediaSql('interviews.id')}`,
   answers: `FROM sync_jobs WHERE targetType = 'answers'
       AND ${isAcknowledgedAndClosedSql('interviews', 'targetId')}`,
   plant: `FROM sync_jobs CROSS JOIN plants ON plants.id = targetId
     WHERE targetType = 'plant' AND NOT isOpen
-      AND ${isNotRecordingSql('plants.id')}
+      AND ${hasNoUnstoredMediaSql('plants.id')}
       AND (interviewId IS NULL
            OR ${isAcknowledgedAndClosedSql('interviews', 'interviewId')})`,
   media: `FROM sync_jobs CROSS JOIN media_files ON media_files.id = targetId
