@@ -1,6 +1,6 @@
 const ALL_TESTS = '/__tests__/.*\\.test\\.js$';
 const REACT_NATIVE_TESTS = [
-  '/__tests__/(Context|Controls|Hooks|Native|Navigation|Screens|Themes)/.*\\.test\\.js$',
+  '/__tests__/(acceptance|Context|Controls|Hooks|Native|Navigation|Screens|Themes)/.*\\.test\\.js$',
   '/__tests__/App\\w*\\.test\\.js$',
   '/__tests__/.*\\.ui\\.test\\.js$',
 ];
