@@ -4,45 +4,47 @@ import Svg from 'react-native-svg';
 import useTheme from '../Hooks/useTheme';
 import Sprig from './Sprig';
 
-const SPRIGS = [
-  {
-    transform: 'translate(400 640) rotate(-22) scale(2.1)',
-    pairCount: 6,
-    leafWidth: 17,
-    color: 'leafDark',
-  },
-  {
-    transform: 'translate(150 660) rotate(14) scale(1.45)',
-    pairCount: 5,
-    leafWidth: 12,
-    color: 'leafMedium',
-  },
-  {
-    transform: 'translate(20 650) rotate(12) scale(1.05)',
-    pairCount: 4,
-    leafWidth: 21,
-    color: 'leafLight',
-  },
-  {
-    transform: 'translate(290 640) rotate(6) scale(0.8)',
-    pairCount: 4,
-    leafWidth: 10,
-    color: 'accent',
-  },
+const LARGE_SPRIG = {
+  transform: 'translate(400 640) rotate(-22) scale(2.1)',
+  pairCount: 6,
+  leafWidth: 17,
+  color: 'leafDark',
+};
+const MEDIUM_SPRIG = {
+  transform: 'translate(150 660) rotate(14) scale(1.45)',
+  pairCount: 5,
+  leafWidth: 12,
+  color: 'leafMedium',
+};
+const BROAD_SPRIG = {
+  transform: 'translate(20 650) rotate(12) scale(1.05)',
+  leafWidth: 21,
+  color: 'leafLight',
+};
+const ACCENT_SPRIG = {
+  transform: 'translate(290 640) rotate(6) scale(0.8)',
+  leafWidth: 10,
+  color: 'accent',
+};
+
+// Each layer keeps to one edge, so that a short area shrinks the sprigs uncropped.
+const LAYERS = [
+  { alignment: 'xMaxYMax', sprigs: [LARGE_SPRIG, ACCENT_SPRIG] },
+  { alignment: 'xMinYMax', sprigs: [MEDIUM_SPRIG, BROAD_SPRIG] },
 ];
 
-/** Fills its parent with sprigs that grow from the bottom edge. */
+/** Sprigs that grow from the bottom of the parent. Only the darkest rises above its top. */
 const BrandBackdrop = () => {
   const { palette } = useTheme();
-  return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
+  return LAYERS.map(({ alignment, sprigs }) => (
+    <View key={alignment} aria-hidden style={styles.layer}>
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 160 390 460"
-        preserveAspectRatio="xMidYMax slice"
+        viewBox="0 130 390 490"
+        preserveAspectRatio={`${alignment} meet`}
       >
-        {SPRIGS.map(({ color, ...sprig }) => (
+        {sprigs.map(({ color, ...sprig }) => (
           <Sprig
             key={color}
             {...sprig}
@@ -52,11 +54,11 @@ const BrandBackdrop = () => {
         ))}
       </Svg>
     </View>
-  );
+  ));
 };
 
 const styles = StyleSheet.create({
-  backdrop: { overflow: 'hidden' },
+  layer: { position: 'absolute', top: -100, right: 0, bottom: 0, left: 0 },
 });
 
 export default BrandBackdrop;

@@ -5,8 +5,8 @@ import useLiveQuery from './useLiveQuery';
 const PAGE_SIZE = 50;
 
 /**
- * A live query of the first `limit` rows: `load(controllers, limit)`.
- * `loadMore` raises the limit by a page; pass it to a list's `onEndReached`.
+ * A live query whose `load(controllers, limit)` resolves to an object with at
+ * most `limit` rows in `items`. Pass `loadMore` to a list's `onEndReached`.
  */
 const usePagedQuery = (load, dependencies = []) => {
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -14,7 +14,15 @@ const usePagedQuery = (load, dependencies = []) => {
     controllers => load(controllers, limit),
     [limit, ...dependencies],
   );
-  return { ...query, loadMore: () => setLimit(limit + PAGE_SIZE) };
+
+  // FlashList calls this again on every change of its data while at the end.
+  const loadMore = () => {
+    if (query.data?.items?.length >= limit) {
+      setLimit(limit + PAGE_SIZE);
+    }
+  };
+
+  return { ...query, loadMore };
 };
 
 export default usePagedQuery;

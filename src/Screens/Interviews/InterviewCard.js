@@ -36,7 +36,7 @@ const InterviewCard = ({ interview, onOpen, onDelete }) => {
     interview.projectName,
     formatDateTime(interview.startedAt),
   );
-  const facts = listFacts(interview, t);
+  const facts = listFacts(interview, recordingStatus, t);
   const tags = listTags(interview, recordingStatus, t);
   const description = [
     title,

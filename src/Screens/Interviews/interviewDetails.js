@@ -3,16 +3,19 @@ import { formatDuration } from '../../Utils/formatters';
 /** Returns the props of each Fact on an interview's card. */
 export const listFacts = (
   { audioDurationS, photoCount, plantCount, hasLocation },
+  recordingStatus,
   t,
 ) => {
   const duration = formatDuration(audioDurationS);
   const noLocation = t('common.noLocation');
   return [
-    audioDurationS > 0 && {
-      icon: 'microphone-outline',
-      label: duration,
-      accessibilityLabel: t('interviews.audio', { duration }),
-    },
+    // The stored duration lags behind the recording bar's.
+    recordingStatus === 'idle' &&
+      audioDurationS > 0 && {
+        icon: 'microphone-outline',
+        label: duration,
+        accessibilityLabel: t('interviews.audio', { duration }),
+      },
     photoCount > 0 && {
       icon: 'camera-outline',
       label: photoCount,
