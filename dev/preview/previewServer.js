@@ -68,4 +68,4 @@ const startPreviewServer = async ({ port, getServerUrl, bundleFile }) => {
   };
 };
 
-module.exports = { buildBundle, startPreviewServer };
+module.exports = { BUNDLE_URL, buildBundle, startPreviewServer };

@@ -21,7 +21,7 @@ const CONSOLE_VARIANTS = {
 };
 
 module.exports = createConfig({
-  globalSetup: '../support/contactSheets.js',
+  globalTeardown: '../support/contactSheets.js',
   testMatch: '*.screenshots.js',
   projects: [
     ...Object.entries(APP_VARIANTS).map(([name, use]) => ({

@@ -5,6 +5,7 @@ import { chromium } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../scripts/support/paths';
 import { findChromium } from '../../scripts/support/prerequisites';
+import { RUN_DIRECTORY } from './createConfig';
 
 export const SCREENSHOT_DIRECTORY = path.join(
   PROJECT_DIRECTORY,
@@ -12,6 +13,7 @@ export const SCREENSHOT_DIRECTORY = path.join(
   'screenshots',
 );
 
+const LIST_FILE = path.join(RUN_DIRECTORY, 'screenshots.txt');
 const SHEET_STYLE = `
   body { display: grid; gap: 16px; width: max-content; margin: 0; padding: 16px;
     background: #888; font: 15px sans-serif; }
@@ -20,16 +22,16 @@ const SHEET_STYLE = `
 const PHONE_LAYOUT = { columnCount: 5, rowCount: 2, columnWidth: 360 };
 const DESKTOP_LAYOUT = { columnCount: 2, rowCount: 2, columnWidth: 940 };
 
-/** The screenshots written since startTime, grouped by directory. */
-const groupNewScreenshots = startTime => {
+/** Lists a screenshot for this run's contact sheets; workers share the list. */
+export const recordScreenshot = file => {
+  fs.mkdirSync(RUN_DIRECTORY, { recursive: true });
+  fs.appendFileSync(LIST_FILE, `${file}\n`);
+};
+
+const groupScreenshotsByDirectory = () => {
+  const files = fs.readFileSync(LIST_FILE, 'utf8').split('\n').filter(Boolean);
   const groups = {};
-  fs.readdirSync(SCREENSHOT_DIRECTORY, { recursive: true })
-    .filter(name => name.split(path.sep).length === 3)
-    .map(name => path.join(SCREENSHOT_DIRECTORY, name))
-    .map(file => ({ file, time: fs.statSync(file).mtimeMs }))
-    .filter(({ time }) => time >= startTime)
-    .sort((a, b) => a.time - b.time)
-    .forEach(({ file }) => (groups[path.dirname(file)] ??= []).push(file));
+  files.forEach(file => (groups[path.dirname(file)] ??= []).push(file));
   return groups;
 };
 
@@ -57,18 +59,16 @@ const writeSheets = async (page, directory, files) => {
   }
 };
 
-/** Playwright's global set-up; the returned function runs after the tests. */
-export default () => {
-  const startTime = Date.now();
-  fs.mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
-
-  return async () => {
-    const browser = await chromium.launch({ executablePath: findChromium() });
-    const page = await browser.newPage();
-    const groups = groupNewScreenshots(startTime);
-    for (const [directory, files] of Object.entries(groups)) {
-      await writeSheets(page, directory, files);
-    }
-    await browser.close();
-  };
+/** Playwright's global teardown. */
+export default async () => {
+  if (!fs.existsSync(LIST_FILE)) {
+    return;
+  }
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const page = await browser.newPage();
+  const groups = groupScreenshotsByDirectory();
+  for (const [directory, files] of Object.entries(groups)) {
+    await writeSheets(page, directory, files);
+  }
+  await browser.close();
 };

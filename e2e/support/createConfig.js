@@ -40,6 +40,7 @@ const createConfig = ({ projects, ...options }) => ({
 
 module.exports = {
   BUNDLE_FILE,
+  RUN_DIRECTORY,
   createConfig,
   DESKTOP_VIEWPORT,
   PHONE_VIEWPORT,

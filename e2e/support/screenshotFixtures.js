@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { createFakeServer } from '../../dev/fakeServer';
-import { SCREENSHOT_DIRECTORY } from './contactSheets';
+import { recordScreenshot, SCREENSHOT_DIRECTORY } from './contactSheets';
 import { expect, test as base } from './fixtures';
 
 // React Native animates in JavaScript, which Playwright cannot fast-forward.
@@ -32,17 +32,19 @@ export const test = base.extend({
       const isConsole = path.basename(project.testDir) === 'console';
       const scenario = path.basename(file, '.screenshots.js');
       await page.waitForTimeout(isConsole ? 0 : TRANSITION_DURATION_MS);
+      const screenshotFile = path.join(
+        SCREENSHOT_DIRECTORY,
+        scenario,
+        project.name,
+        `${name}.png`,
+      );
       await page.screenshot({
-        path: path.join(
-          SCREENSHOT_DIRECTORY,
-          scenario,
-          project.name,
-          `${name}.png`,
-        ),
+        path: screenshotFile,
         animations: 'disabled',
         fullPage: isConsole,
         ...options,
       });
+      recordScreenshot(screenshotFile);
     }),
 });
 

@@ -27,11 +27,11 @@ body {
   flex: none;
   width: 390px;
   height: 844px;
-  margin-inline: calc((var(--scale) - 1) * 200px);
+  max-height: calc(100vh - 48px);
   border: 11px solid #101512;
   border-radius: 54px;
   box-shadow: 0 0 0 2px #3d4841, 0 24px 56px #0004;
-  scale: var(--scale);
+  background: #101512;
 }
 
 #phone.small {

@@ -1,8 +1,6 @@
 import { readSettings, updateSettings } from './deviceSettings.js';
 import { PANEL_SECTIONS } from './panelSections.js';
 
-const FRAME_MARGIN = 64;
-
 const phone = document.getElementById('phone');
 
 const createElement = (tagName, properties, ...children) => {
@@ -29,8 +27,6 @@ const eraseDevice = async () => {
 
 const resizePhone = () => {
   phone.className = readSettings().screenSize;
-  const scale = (window.innerHeight - FRAME_MARGIN) / phone.clientHeight;
-  phone.style.setProperty('--scale', Math.min(1, scale));
 };
 
 const changeSetting = (name, value) => {
@@ -85,7 +81,6 @@ document
   .append(...Object.entries(PANEL_SECTIONS).map(createSection));
 document.getElementById('force-quit').onclick = forceQuitApp;
 document.getElementById('erase').onclick = eraseDevice;
-window.addEventListener('resize', resizePhone);
 resizePhone();
 
 fetch('/config.json')

@@ -3,7 +3,7 @@
   --inset-bottom: 34px;
 }
 
-@media (max-height: 700px) {
+@media (max-width: 340px) {
   :root {
     --inset-top: 20px;
     --inset-bottom: 0px;
@@ -32,6 +32,11 @@ body,
 input,
 textarea {
   outline: none;
+}
+
+/* A multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
 }
 
 /* A page cannot set env(), so this overrides the element that measures it. */
