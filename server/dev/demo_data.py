@@ -9,6 +9,7 @@ from uuid import UUID
 from marshmallow import EXCLUDE
 from sqlalchemy import select
 
+from dev.received_data.loader import load_received_data
 from vereda.accounts.models import User
 from vereda.accounts.service import create_user
 from vereda.database import db
@@ -31,8 +32,8 @@ def load_demo_data(*, is_admin_only: bool) -> None:
         if account["role"] == "admin" or not is_admin_only
     ]
     if not is_admin_only:
-        for project_data in read_json("demo/projects.json"):
-            create_project(project_data, members)
+        projects = [create_project(data, members) for data in read_json("demo/projects.json")]
+        load_received_data(projects[0])
     db.session.commit()
 
 

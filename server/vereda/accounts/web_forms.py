@@ -11,7 +11,7 @@ from vereda.accounts.service import (
     authenticate_user,
 )
 from vereda.console.i18n import LANGUAGE_NAMES
-from vereda.console.inputs import MAX_NAME_LENGTH, REQUIRED, clean_text, limit_length
+from vereda.console.inputs import MAX_NAME_LENGTH, REQUIRED, build_choices, clean_text, limit_length
 
 MAX_EMAIL_LENGTH = 254
 
@@ -71,4 +71,4 @@ class ChangePasswordForm(CurrentPasswordForm):
 
 class ProfileForm(FlaskForm):
     display_name = create_name_field()
-    language = RadioField(lazy_gettext("Language"), choices=list(LANGUAGE_NAMES.items()))
+    language = RadioField(lazy_gettext("Language"), choices=build_choices(LANGUAGE_NAMES))

@@ -19,7 +19,7 @@ def register_subject_assets(app: Flask) -> None:
                 f"{directory.name}_assets",
                 f"vereda.{directory.name}",
                 template_folder="templates",
-                static_folder="static",
+                static_folder="static" if (directory / "static").is_dir() else None,
                 static_url_path=f"/console/static/{directory.name}",
             )
         )

@@ -9,7 +9,7 @@ from wtforms import DateField, Field, RadioField, SelectMultipleField, TextAreaF
 from wtforms.validators import Optional, ValidationError
 
 from vereda.console.formatting import format_label
-from vereda.console.inputs import clean_text, limit_length
+from vereda.console.inputs import build_choices, clean_text, limit_length
 from vereda.corrections.number_field import NumberField
 from vereda.forms.answers import validate_range
 from vereda.forms.definition import MAX_TEXT_LENGTH, Question
@@ -39,22 +39,22 @@ def create_number_field(question: Question, label: str) -> Field:
 
 def create_value_field(question: Question) -> Field:
     label = format_label(question["label"])
-    options = [(option["id"], format_label(option["label"])) for option in question["options"]]
-    no_answer = ("", gettext("No answer"))
+    options = {option["id"]: format_label(option["label"]) for option in question["options"]}
+    no_answer = {"": gettext("No answer")}
     match question["type"]:
         case "text":
             return TextAreaField(label, [limit_length(MAX_TEXT_LENGTH)], filters=[clean_text])
         case "number":
             return create_number_field(question, label)
         case "single":
-            return RadioField(label, choices=[*options, no_answer])
+            return RadioField(label, choices=build_choices(options | no_answer))
         case "multi":
-            return SelectMultipleField(label, choices=options)
+            return SelectMultipleField(label, choices=build_choices(options))
         case "date":
             return DateField(label, [Optional()])
         case "bool":
-            choices = [("yes", gettext("Yes")), ("no", gettext("No")), no_answer]
-            return RadioField(label, choices=choices)
+            labels = {"yes": gettext("Yes"), "no": gettext("No")}
+            return RadioField(label, choices=build_choices(labels | no_answer))
 
 
 def convert_to_field_data(question: Question, value: Any) -> Any:

@@ -8,7 +8,7 @@ from wtforms import BooleanField, SelectMultipleField, StringField, TextAreaFiel
 from wtforms.validators import ValidationError
 
 from vereda.console.formatting import format_label
-from vereda.console.inputs import clean_text, limit_length
+from vereda.console.inputs import build_choices, clean_text, limit_length
 from vereda.forms.definition import MAX_TEXT_LENGTH
 from vereda.plants.display import PLANT_FIELD_LABELS
 from vereda.plants.models import PlantRecord
@@ -29,9 +29,8 @@ class PlantForm(FlaskForm):
 
     def __init__(self, plant: PlantRecord) -> None:
         super().__init__(obj=plant)
-        self.use_category_ids.choices = [
-            (category.id, format_label(category.label)) for category in plant.project.use_categories
-        ]
+        labels = {item.id: format_label(item.label) for item in plant.project.use_categories}
+        self.use_category_ids.choices = build_choices(labels)
 
     def validate_permit_number(self, field: StringField) -> None:
         if self.collected.data and not field.data:

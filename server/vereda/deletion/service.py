@@ -4,6 +4,7 @@ import logging
 from collections.abc import Sequence
 from uuid import UUID
 
+from blinker import Namespace
 from sqlalchemy import delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -17,16 +18,24 @@ from vereda.storage.base import StorageUnavailableError
 
 logger = logging.getLogger(__name__)
 
+# Sent inside the deleting transaction, while the rows still exist. The sender is the Interview or
+# PlantRecord. A receiver deletes what it derived from that item, and does not commit.
+item_deleting = Namespace().signal("item-deleting")
+
 
 def delete_interview(interview: Interview) -> None:
     """Delete the interview with its answers, plant records and media, and commit."""
     interview_ids = lock_ids(Interview, id=interview.id)
-    delete_items(interview_ids, lock_ids(PlantRecord, interview_id=interview.id))
+    plant_ids = lock_ids(PlantRecord, interview_id=interview.id)
+    item_deleting.send(interview)
+    delete_items(interview_ids, plant_ids)
 
 
 def delete_plant(plant: PlantRecord) -> None:
     """Delete the record with its media, and commit."""
-    delete_items([], lock_ids(PlantRecord, id=plant.id))
+    plant_ids = lock_ids(PlantRecord, id=plant.id)
+    item_deleting.send(plant)
+    delete_items([], plant_ids)
 
 
 def schedule_object_deletion(key: str, multipart_id: str | None = None) -> None:

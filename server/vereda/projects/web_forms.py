@@ -8,7 +8,7 @@ from wtforms.validators import ValidationError
 from vereda.accounts.service import normalize_email
 from vereda.accounts.web_forms import create_email_field
 from vereda.console.access import get_project
-from vereda.console.inputs import MAX_NAME_LENGTH, REQUIRED, clean_text, limit_length
+from vereda.console.inputs import MAX_NAME_LENGTH, REQUIRED, build_choices, clean_text, limit_length
 from vereda.projects.team import list_members
 
 ROLE_LABELS = {"researcher": lazy_gettext("Researcher"), "admin": lazy_gettext("Administrator")}
@@ -25,7 +25,7 @@ class ProjectNameForm(FlaskForm):
 class RoleForm(FlaskForm):
     role = RadioField(
         lazy_gettext("Role"),
-        choices=list(ROLE_LABELS.items()),
+        choices=build_choices(ROLE_LABELS),
         default="researcher",
         description=lazy_gettext(
             "Researchers see only what they sent. "

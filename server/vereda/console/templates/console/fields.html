@@ -29,8 +29,8 @@
       {% for choice in field.iter_choices() %}
         <label class="choice">
           <input type="{{ 'radio' if field.type == 'RadioField' else 'checkbox' }}"
-                 name="{{ field.name }}" value="{{ choice[0] }}" {{ "checked" if choice[2] }}>
-          <span>{{ choice[1] }}</span>
+                 name="{{ field.name }}" value="{{ choice.value }}" {{ "checked" if choice.selected }}>
+          <span>{{ choice.label }}</span>
         </label>
       {% endfor %}
     </div>

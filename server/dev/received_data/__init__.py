@@ -1,0 +1,1 @@
+"""Invented interviews, plant records and media, as if phones had sent them."""
