@@ -8,6 +8,7 @@ from flask import Flask
 from vereda.accounts.commands import accounts_commands
 from vereda.api.setup import init_api
 from vereda.console.setup import init_console
+from vereda.forms.commands import forms_commands
 
 # Modules that define tables or tasks, imported so that Alembic and Celery know them.
 MODULE_NAMES = [
@@ -26,6 +27,7 @@ MODULE_NAMES = [
 
 COMMAND_GROUPS: list[click.Group] = [
     accounts_commands,
+    forms_commands,
 ]
 
 

@@ -25,6 +25,7 @@ MAX_OPTION_COUNT = 2_000
 MAX_CONDITION_COUNT = 100
 MAX_TEXT_LENGTH = 50_000
 MAX_ID_LENGTH = 100
+MAX_DEFINITION_BYTES = 8 * 1024 * 1024
 
 
 class Option(TypedDict):
@@ -63,6 +64,23 @@ class FormDefinition(TypedDict):
     informantQuestionId: str | None
     consentText: TextMap | None
     questions: list[Question]
+
+
+def create_question(question_id: str, question_type: QuestionType, label: TextMap) -> Question:
+    return {
+        "id": question_id,
+        "type": question_type,
+        "label": label,
+        "required": False,
+        "options": [],
+        "order": 0,
+        "hint": None,
+        "section": None,
+        "minimum": None,
+        "maximum": None,
+        "wholeNumber": False,
+        "visibleWhen": None,
+    }
 
 
 def get_conditions(question: Question) -> list[Condition]:

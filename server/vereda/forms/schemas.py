@@ -1,11 +1,12 @@
 """Schemas of a form definition. Loaded data keeps the camelCase keys of the wire format."""
+# ruff: noqa: N815
 
 from collections import Counter
 from collections.abc import Iterable
 from typing import Any, get_args
 
 from marshmallow import Schema, ValidationError, fields, post_load, validates_schema
-from marshmallow.validate import Length, OneOf
+from marshmallow.validate import And, Length, OneOf
 
 from vereda.forms.definition import (
     CHOICE_TYPES,
@@ -16,6 +17,7 @@ from vereda.forms.definition import (
     MAX_QUESTION_COUNT,
     MAX_TEXT_LENGTH,
     QUESTION_TYPES,
+    Condition,
     FormDefinition,
     Match,
     Operator,
@@ -24,17 +26,27 @@ from vereda.forms.definition import (
     get_conditions,
     index_questions,
 )
-from vereda.forms.skip_logic import is_valid_condition
+from vereda.forms.skip_logic import is_intact_condition
+from vereda.text import sanitize_text
 
-ID_LENGTH = Length(min=1, max=MAX_ID_LENGTH)
+
+def validate_storable_text(text: str) -> None:
+    if sanitize_text(text) != text:
+        raise ValidationError("Must not contain control characters or lone surrogates.")
+
+
+ID_VALIDATORS = And(Length(min=1, max=MAX_ID_LENGTH), validate_storable_text)
 TEXT_LENGTH = Length(max=MAX_TEXT_LENGTH)
 
 
 class BoundedList(fields.List[Any]):
-    """A list of nested objects whose length is checked before any item is deserialized."""
+    """A list whose length is checked before any item is deserialized."""
 
-    def __init__(self, schema: type[Schema], length: Length, **kwargs: Any) -> None:
-        super().__init__(fields.Nested(schema), validate=length, **kwargs)
+    def __init__(
+        self, item: type[Schema] | fields.Field[Any], length: Length, **kwargs: Any
+    ) -> None:
+        item_field = item if isinstance(item, fields.Field) else fields.Nested(item)
+        super().__init__(item_field, validate=length, **kwargs)
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
         if isinstance(value, list):
@@ -49,18 +61,27 @@ class TextMapSchema(Schema):
 
     @post_load
     def remove_blank_texts(self, text_map: TextMap, **_: Any) -> TextMap:
-        return {language: text.strip() for language, text in text_map.items() if text.strip()}
+        texts = {language: sanitize_text(text).strip() for language, text in text_map.items()}
+        return {language: text for language, text in texts.items() if text}
 
 
 class OptionSchema(Schema):
-    id = fields.String(required=True, validate=ID_LENGTH)
+    id = fields.String(required=True, validate=ID_VALIDATORS)
     label = fields.Nested(TextMapSchema, required=True)
 
 
 class ConditionSchema(Schema):
-    questionId = fields.String(required=True, validate=ID_LENGTH)
+    questionId = fields.String(required=True, validate=ID_VALIDATORS)
     operator = fields.String(required=True, validate=OneOf(get_args(Operator)))
     value = fields.Raw(load_default=None)
+
+    @post_load
+    def normalize_value(self, condition: Condition, **_: Any) -> Condition:
+        if condition["operator"] == "isAnswered":
+            condition["value"] = None
+        elif isinstance(condition["value"], str):
+            condition["value"] = sanitize_text(condition["value"]).strip() or None
+        return condition
 
 
 class VisibilitySchema(Schema):
@@ -69,7 +90,7 @@ class VisibilitySchema(Schema):
 
 
 class QuestionSchema(Schema):
-    id = fields.String(required=True, validate=ID_LENGTH)
+    id = fields.String(required=True, validate=ID_VALIDATORS)
     type = fields.String(required=True, validate=OneOf(QUESTION_TYPES))
     label = fields.Nested(TextMapSchema, required=True)
     required = fields.Boolean(load_default=False)
@@ -125,7 +146,7 @@ class FormDefinitionSchema(Schema):
         for question in definition["questions"]:
             for condition in get_conditions(question):
                 source_question = earlier_questions.get(condition["questionId"])
-                if source_question is None or not is_valid_condition(condition, source_question):
+                if source_question is None or not is_intact_condition(condition, source_question):
                     message = f"A condition of {question['id']!r} matches no earlier question."
                     raise ValidationError(message, "questions")
             earlier_questions[question["id"]] = question
@@ -144,6 +165,11 @@ class FormSchema(FormDefinitionSchema):
     id = fields.String(required=True)
     projectId = fields.String(required=True)
     version = fields.Integer(required=True)
+
+
+class DraftUpdateSchema(Schema):
+    revision = fields.Integer(required=True, strict=True)
+    definition = fields.Nested(FormDefinitionSchema, required=True)
 
 
 def validate_unique_ids(ids: Iterable[str], field_name: str) -> None:

@@ -7,15 +7,17 @@ from vereda.forms.answers import has_valid_type
 from vereda.forms.definition import OPERATORS_BY_TYPE, Condition, Question, Visibility
 
 
-def is_valid_condition(condition: Condition, source_question: Question) -> bool:
-    """Check the operator and value of `condition` against the question that it refers to."""
+def is_intact_condition(condition: Condition, source_question: Question) -> bool:
+    """Check `condition` against the question that it refers to. A draft may omit the value."""
     if condition["operator"] not in OPERATORS_BY_TYPE[source_question["type"]]:
         return False
-    if condition["operator"] == "isAnswered":
-        return True
     value = condition["value"]
     answer = [value] if source_question["type"] == "multi" else value
-    return is_answered(value) and has_valid_type(source_question, answer)
+    return value is None or has_valid_type(source_question, answer)
+
+
+def is_complete_condition(condition: Condition) -> bool:
+    return condition["operator"] == "isAnswered" or is_answered(condition["value"])
 
 
 def find_visible_question_ids(
@@ -41,6 +43,7 @@ def evaluate_visibility(visibility: Visibility, answers: Mapping[str, Any]) -> b
 def evaluate_condition(condition: Condition, answer: Any) -> bool:
     if not is_answered(answer):
         return condition["operator"] == "isNot"
+    answer = answer.strip() if isinstance(answer, str) else answer
     values = answer if isinstance(answer, list) else [answer]
     match condition["operator"]:
         case "is" | "includes":

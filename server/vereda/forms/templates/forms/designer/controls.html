@@ -1,0 +1,14 @@
+{# Controls that the scripts find by their `data-part` name. #}
+{% import "console/ui.html" as ui %}
+
+{% macro button(part, label, icon_name, variant="quiet") -%}
+  {{ ui.button(label, variant, icon_name, "button", **{"data-part": part}) }}
+{%- endmacro %}
+
+{% macro icon_button(part, label, icon_name) -%}
+  {{ ui.icon_button(label, icon_name, **{"data-part": part}) }}
+{%- endmacro %}
+
+{% macro handle() -%}
+  {{ icon_button("handle", _("Reorder: drag, or press the arrow keys"), "drag-vertical") }}
+{%- endmacro %}

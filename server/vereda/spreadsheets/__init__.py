@@ -1,0 +1,1 @@
+"""Reading of uploaded spreadsheets as rows of text."""

@@ -1,0 +1,96 @@
+"""Reading of an .xlsx workbook, within limits on its size."""
+
+import warnings
+from contextlib import closing
+from dataclasses import dataclass
+from io import BytesIO
+from typing import IO
+from zipfile import ZipFile
+
+from flask_babel import gettext
+from openpyxl import Workbook, load_workbook
+
+from vereda.spreadsheets.cells import format_cell
+
+MEBIBYTE = 1024 * 1024
+MAX_FILE_BYTES = 10 * MEBIBYTE
+MAX_UNCOMPRESSED_BYTES = 32 * MEBIBYTE
+MAX_ROW_NUMBER = 1_048_576
+MAX_CELL_COUNT = 5_000_000
+# Signature of both the .xls format and password-protected .xlsx files.
+COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+
+
+class SpreadsheetError(Exception):
+    """A file cannot be imported. The message is translated and names the cause."""
+
+
+@dataclass(frozen=True)
+class Row:
+    number: int
+    cells: list[str]
+
+
+def read_workbook(stream: IO[bytes]) -> dict[str, list[Row]]:
+    """Return the non-empty rows of each sheet by sheet name, or raise SpreadsheetError."""
+    content = read_file_content(stream)
+    if content.startswith(COMPOUND_FILE_SIGNATURE):
+        raise SpreadsheetError(
+            gettext("This is an .xls file or has a password. Save it as .xlsx with no password.")
+        )
+    try:
+        validate_uncompressed_size(content)
+        # openpyxl warns about styles and validation rules, which do not affect cell values.
+        with (
+            warnings.catch_warnings(action="ignore", category=UserWarning),
+            closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook,
+        ):
+            return read_sheets(workbook)
+    except SpreadsheetError:
+        raise
+    except Exception as error:
+        # A damaged archive surfaces as any of a dozen zip, XML, lookup and value errors.
+        raise SpreadsheetError(
+            gettext("This file is not an .xlsx workbook, or it is damaged. Save it again as .xlsx.")
+        ) from error
+
+
+def read_file_content(stream: IO[bytes]) -> bytes:
+    content = stream.read(MAX_FILE_BYTES + 1)
+    if not content:
+        raise SpreadsheetError(gettext("The file is empty."))
+    if len(content) > MAX_FILE_BYTES:
+        raise SpreadsheetError(
+            gettext("The file is larger than %(size)d MB.", size=MAX_FILE_BYTES // MEBIBYTE)
+        )
+    return content
+
+
+def validate_uncompressed_size(content: bytes) -> None:
+    """Declared sizes are reliable here, because `zipfile` never inflates a member past its own."""
+    with ZipFile(BytesIO(content)) as archive:
+        if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
+            raise create_too_many_cells_error()
+
+
+def read_sheets(workbook: Workbook) -> dict[str, list[Row]]:
+    sheets: dict[str, list[Row]] = {}
+    cell_count = 0
+    for sheet in workbook.worksheets:
+        # Some programs declare a wrong used range, which would truncate or pad the rows.
+        sheet.reset_dimensions()
+        rows = sheets[sheet.title] = []
+        for number, values in enumerate(sheet.iter_rows(values_only=True), start=1):
+            cell_count += max(len(values), 1)
+            if number > MAX_ROW_NUMBER or cell_count > MAX_CELL_COUNT:
+                raise create_too_many_cells_error()
+            cells = ["" if value is None else format_cell(value) for value in values]
+            if any(cells):
+                rows.append(Row(number, cells))
+    return sheets
+
+
+def create_too_many_cells_error() -> SpreadsheetError:
+    return SpreadsheetError(
+        gettext("The workbook holds too much data. Copy only the rows you need into a new one.")
+    )
