@@ -11,6 +11,7 @@ from dev.databases import create_database_if_missing, drop_database, get_databas
 from dev.directory_storage import DirectoryStorage
 from tests.support import factories
 from tests.support.clients import IsolatedClient
+from tests.support.phone import create_phone
 from vereda import create_app
 from vereda.accounts import service as accounts_service
 from vereda.database import db
@@ -54,6 +55,8 @@ def storage(tmp_path):
 def app(migrated_app, storage, monkeypatch):
     """The application with empty tables and storage, and an application context."""
     monkeypatch.setitem(migrated_app.extensions, "storage", storage)
+    migrated_app.extensions["celery"].set_current()
+    migrated_app.extensions["celery"].set_default()
     fast_hasher = PasswordHasher.from_parameters(profiles.CHEAPEST)
     monkeypatch.setattr(accounts_service, "password_hasher", fast_hasher)
     with migrated_app.app_context():
@@ -98,3 +101,13 @@ def researcher(project):
 @pytest.fixture
 def form(project):
     return factories.create_form(project)
+
+
+@pytest.fixture
+def interview(form, researcher):
+    return factories.create_interview(form, researcher)
+
+
+@pytest.fixture
+def phone(app, researcher):
+    return create_phone(app, researcher)

@@ -4,6 +4,8 @@ import io
 from datetime import UTC, datetime
 from uuid import uuid4
 
+from sqlalchemy import func, select
+
 from vereda.accounts import service as accounts_service
 from vereda.database import db
 from vereda.forms.models import Form, FormVersion
@@ -129,3 +131,7 @@ def create_media_file(owner, content=b"content", kind="photo", **columns):
     media_file = save_row(MediaFile(**defaults | columns))
     get_storage().write_object(media_file.original_key, io.BytesIO(content), media_file.mime)
     return media_file
+
+
+def count_rows(model):
+    return db.session.scalar(select(func.count()).select_from(model))

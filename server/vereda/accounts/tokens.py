@@ -76,7 +76,7 @@ def verify_access_token(access_token: str) -> Credentials | None:
     """Return None if the token is malformed or expired, or if its session was revoked."""
     try:
         claims = jwt.decode(
-            access_token, current_app.config["SECRET_KEY"], [JWT_ALGORITHM], audience=JWT_AUDIENCE
+            access_token, load_signing_key(), [JWT_ALGORITHM], audience=JWT_AUDIENCE
         )
     except jwt.InvalidTokenError:
         return None
@@ -89,12 +89,16 @@ def issue_tokens(session: DeviceSession, refresh_token: str, lifetime: timedelta
     expires_at = datetime.now(UTC).replace(microsecond=0) + lifetime
     claims = {"sid": str(session.id), "aud": JWT_AUDIENCE, "exp": expires_at}
     return Tokens(
-        access_token=jwt.encode(claims, current_app.config["SECRET_KEY"], JWT_ALGORITHM),
+        access_token=jwt.encode(claims, load_signing_key(), JWT_ALGORITHM),
         refresh_token=refresh_token,
         user_id=session.user_id,
         display_name=session.user.display_name,
         expires_at=expires_at,
     )
+
+
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(current_app.config["SECRET_KEY"], JWT_ALGORITHM)
 
 
 def hash_refresh_token(refresh_token: str) -> str:

@@ -15,7 +15,7 @@ MAX_EXPECTED_MEDIA_COUNT = 5_000
 
 
 class ApiSchema(Schema):
-    """snake_case in Python and camelCase in JSON. Unknown keys, as from a newer app, are ignored."""
+    """snake_case in Python, camelCase in JSON. Unknown keys, as from a newer app, are ignored."""
 
     class Meta:
         unknown = EXCLUDE

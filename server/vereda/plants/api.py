@@ -14,6 +14,7 @@ from vereda.api.schemas import (
     split_utc_offset,
 )
 from vereda.forms.definition import MAX_ID_LENGTH, MAX_OPTION_COUNT
+from vereda.forms.schemas import BoundedList
 from vereda.plants.receipt import receive_plant
 
 blueprint = ApiBlueprint("plants", description="Plant records")
@@ -27,8 +28,8 @@ class PlantSchema(ReceivedItemSchema, RecordingPositionSchema):
     collected = Flag(load_default=False)
     permit_number = Text(load_default="")
     collection_number = Text(load_default="")
-    use_category_ids = fields.List(
-        Text(MAX_ID_LENGTH), validate=Length(max=MAX_OPTION_COUNT), load_default=list
+    use_category_ids = BoundedList(
+        Text(MAX_ID_LENGTH), Length(max=MAX_OPTION_COUNT), load_default=list
     )
     created_at = Instant(required=True)
 
