@@ -1,1 +1,1 @@
-"""Reading of uploaded spreadsheets as rows of text."""
+"""Reading of uploaded spreadsheets, and writing of tables as CSV and XLSX."""
