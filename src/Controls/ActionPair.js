@@ -4,7 +4,7 @@ import useIsCompact from '../Hooks/useIsCompact';
 import { SPACING } from '../Themes/metrics';
 import Button from './Button';
 
-/** Two equally wide buttons; `secondary` loses its icon when the width is tight. */
+/** Two buttons, equally wide unless `secondary` needs more. With large text it loses its icon. */
 const ActionPair = ({ secondary, primary }) => {
   const isCompact = useIsCompact();
 
@@ -16,17 +16,18 @@ const ActionPair = ({ secondary, primary }) => {
           variant="soft"
           icon={isCompact ? undefined : secondary.icon}
           isSmall={isCompact}
-          style={styles.button}
+          style={styles.secondary}
         />
       )}
-      <Button {...primary} isSmall={isCompact} style={styles.button} />
+      <Button {...primary} isSmall={isCompact} style={styles.primary} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+  secondary: { flexShrink: 1, minWidth: '48.5%' },
+  primary: { flexGrow: 1 },
 });
 
 export default ActionPair;

@@ -14,6 +14,7 @@ import PhotoViewer from './PhotoViewer';
 import Thumbnail from './Thumbnail';
 
 const GAP = SPACING.sm;
+const COLUMN_COUNT = 4;
 
 const SOURCES = [
   {
@@ -30,23 +31,27 @@ const SOURCES = [
   },
 ];
 
-const useTileSize = columnCount => {
+const useTileSize = () => {
   const { width } = useWindowDimensions();
   const gridWidth = Math.min(width, SIZES.contentMaxWidth) - 2 * SPACING.lg;
-  return Math.floor((gridWidth - GAP * (columnCount - 1)) / columnCount);
+  return Math.floor((gridWidth - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT);
 };
 
 /** The `photos` of `owner` across a sheet, followed by the tiles that add one. */
-const PhotoGrid = ({ owner, photos, isReadOnly, columnCount = 4 }) => {
+const PhotoGrid = ({ owner, photos, isReadOnly }) => {
   const { t } = useTranslation();
   const controllers = useControllers();
   const showMediaFailure = useMediaFailureToast();
   const permissions = useSelector(state => state.permissions);
-  const tileSize = useTileSize(columnCount);
+  const tileSize = useTileSize();
   const [viewedPhotoId, setViewedPhotoId] = useState(null);
   const [deniedSource, setDeniedSource] = useState(null);
   const isDenied =
     deniedSource && permissions[deniedSource.permission] !== 'granted';
+
+  const areBothDenied = SOURCES.every(
+    ({ permission }) => permissions[permission] === 'blocked',
+  );
 
   const addPhotos = async source => {
     const status = await controllers.photos[source.command](owner);
@@ -94,7 +99,7 @@ const PhotoGrid = ({ owner, photos, isReadOnly, columnCount = 4 }) => {
       </View>
       {isDenied && (
         <PermissionBanner
-          permission={deniedSource.permission}
+          permission={areBothDenied ? 'photos' : deniedSource.permission}
           icon={deniedSource.deniedIcon}
         />
       )}

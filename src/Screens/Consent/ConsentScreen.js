@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import ActionPair from '../../Controls/ActionPair';
 import BottomBar from '../../Controls/BottomBar';
@@ -28,6 +28,7 @@ const ConsentScreen = ({ navigation, route }) => {
   const { interviews } = useControllers();
   const { showInterview, showTabs } = useInterviewNavigation();
   const scrollViewRef = useRef(null);
+  const choicesOffsetRef = useRef(0);
   const [choices, setChoices] = useState({});
   const [hasTriedToStart, setHasTriedToStart] = useState(false);
   const {
@@ -43,7 +44,9 @@ const ConsentScreen = ({ navigation, route }) => {
   const startInterview = async () => {
     if (CONSENT_ITEMS.some(({ name }) => choices[name] === undefined)) {
       setHasTriedToStart(true);
-      scrollViewRef.current.scrollToEnd();
+      scrollViewRef.current.scrollTo({
+        y: choicesOffsetRef.current - SPACING.lg,
+      });
       return;
     }
     const interviewId = await interviews.createInterview({
@@ -74,16 +77,23 @@ const ConsentScreen = ({ navigation, route }) => {
               {getLabel(form.consentText)}
             </Text>
           </Card>
-          {CONSENT_ITEMS.map(({ name, icon }) => (
-            <ConsentQuestion
-              key={name}
-              icon={icon}
-              label={t(`consent.questions.${name}`)}
-              value={choices[name]}
-              isMissing={hasTriedToStart && choices[name] === undefined}
-              onChange={value => setChoices({ ...choices, [name]: value })}
-            />
-          ))}
+          <View
+            style={styles.choices}
+            onLayout={event => {
+              choicesOffsetRef.current = event.nativeEvent.layout.y;
+            }}
+          >
+            {CONSENT_ITEMS.map(({ name, icon }) => (
+              <ConsentQuestion
+                key={name}
+                icon={icon}
+                label={t(`consent.questions.${name}`)}
+                value={choices[name]}
+                isMissing={hasTriedToStart && choices[name] === undefined}
+                onChange={value => setChoices({ ...choices, [name]: value })}
+              />
+            ))}
+          </View>
         </ScrollView>
       ) : (
         <QueryState error={error ?? forms} onRetry={reload} />
@@ -106,6 +116,7 @@ const ConsentScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SPACING.lg },
+  choices: { gap: SPACING.lg },
   consentText: { fontSize: 20, lineHeight: 30 },
 });
 

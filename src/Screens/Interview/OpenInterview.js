@@ -25,6 +25,9 @@ import useInterviewActions from './useInterviewActions';
 
 const NO_PLANTS = [];
 
+const loadPlantsOldestFirst = async ({ plants }, interviewId) =>
+  (await plants.listPlants({ interviewId })).toReversed();
+
 /** The interview that the editor has open. */
 const OpenInterview = ({ interview, form, initialQuestionId, recordFirst }) => {
   const { t } = useTranslation();
@@ -47,7 +50,7 @@ const OpenInterview = ({ interview, form, initialQuestionId, recordFirst }) => {
     [form, visibleQuestionIds],
   );
   const { data: plants = NO_PLANTS } = useLiveQuery(
-    controllers => controllers.plants.listPlants({ interviewId: owner.id }),
+    controllers => loadPlantsOldestFirst(controllers, owner.id),
     [owner],
   );
 

@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   name: {
     fontFamily: TYPOGRAPHY.plantName.fontFamily,

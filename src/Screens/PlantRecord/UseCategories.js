@@ -9,18 +9,21 @@ import { toggleItem } from '../../Utils/arrays';
 import Chip from './Chip';
 import ChipGroup from './ChipGroup';
 
-const COLLAPSED_CATEGORY_COUNT = 4;
+const MAXIMUM_UNCOLLAPSED_COUNT = 8;
+const COLLAPSED_COUNT = 5;
 
-/** The project's use categories. Until expanded, it shows the first few and the selected ones. */
+/** The project's use categories. A long list shows the first few and the selected ones until expanded. */
 const UseCategories = ({ selectedIds, isReadOnly }) => {
   const { t } = useTranslation();
   const getLabel = useLabel();
   const { plantEditor } = useControllers();
   const categories = useSelector(state => state.plantEditor.useCategories);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(
+    categories.length <= MAXIMUM_UNCOLLAPSED_COUNT,
+  );
 
   const isOffered = index =>
-    !isReadOnly && (isExpanded || index < COLLAPSED_CATEGORY_COUNT);
+    !isReadOnly && (isExpanded || index < COLLAPSED_COUNT);
   const shownCategories = categories.filter(
     ({ id }, index) => isOffered(index) || selectedIds.includes(id),
   );

@@ -19,7 +19,7 @@ import RecordItem from './RecordItem';
 
 const loadRecords = async ({ plants }, search, limit) => ({
   search,
-  plants: await plants.listPlants({ search, limit }),
+  items: await plants.listPlants({ search, limit }),
   ...(await plants.countPlants({ search })),
 });
 
@@ -57,7 +57,7 @@ const RecordsScreen = () => {
   };
 
   const renderList = ({
-    plants,
+    items: plants,
     todayCount,
     totalCount,
     search: loadedSearch,
@@ -85,7 +85,7 @@ const RecordsScreen = () => {
           onDelete={setPlantToDelete}
         />
       )}
-      onEndReached={plants.length < totalCount ? loadMore : undefined}
+      onEndReached={loadMore}
       empty={
         loadedSearch.trim() ? (
           <EmptyState

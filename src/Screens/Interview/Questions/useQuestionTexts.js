@@ -17,14 +17,9 @@ const useQuestionTexts = (question, error) => {
   const getLabel = useLabel();
   const { formatNumber } = useFormat();
 
-  // Without digit grouping, a limit reads as it must be typed.
   const formatLimits = ({ minimum, maximum }) => ({
-    minimum: Number.isFinite(minimum)
-      ? formatNumber(minimum, { useGrouping: false })
-      : null,
-    maximum: Number.isFinite(maximum)
-      ? formatNumber(maximum, { useGrouping: false })
-      : null,
+    minimum: Number.isFinite(minimum) ? formatNumber(minimum) : null,
+    maximum: Number.isFinite(maximum) ? formatNumber(maximum) : null,
   });
 
   const getRangeText = () => {

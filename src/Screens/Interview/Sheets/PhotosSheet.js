@@ -28,12 +28,7 @@ const PhotosSheet = ({ owner, interview, photos, onClose }) => {
           message={t('media.declined.photos')}
         />
       ) : (
-        <PhotoGrid
-          owner={owner}
-          photos={photos}
-          isReadOnly={!canAdd}
-          columnCount={3}
-        />
+        <PhotoGrid owner={owner} photos={photos} isReadOnly={!canAdd} />
       )}
     </Sheet>
   );
