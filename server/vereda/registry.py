@@ -17,12 +17,14 @@ MODULE_NAMES = [
     "vereda.deletion.models",
     "vereda.deletion.tasks",
     "vereda.forms.models",
+    "vereda.informants.models",
     "vereda.interviews.models",
     "vereda.mail",
     "vereda.media.models",
     "vereda.media.tasks",
     "vereda.plants.models",
     "vereda.projects.models",
+    "vereda.species.models",
 ]
 
 COMMAND_GROUPS: list[click.Group] = [

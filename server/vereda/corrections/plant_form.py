@@ -29,7 +29,11 @@ class PlantForm(FlaskForm):
 
     def __init__(self, plant: PlantRecord) -> None:
         super().__init__(obj=plant)
-        labels = {item.id: format_label(item.label) for item in plant.project.use_categories}
+        labels = {
+            category.id: format_label(category.label)
+            for category in plant.project.use_categories
+            if not category.is_archived or category.id in plant.use_category_ids
+        }
         self.use_category_ids.choices = build_choices(labels)
 
     def validate_permit_number(self, field: StringField) -> None:

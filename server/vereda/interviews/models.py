@@ -40,6 +40,8 @@ class Interview(ReceivedItem, Model):
     consent: Mapped[Consent | None] = mapped_column(JSONB(none_as_null=True))
     # A copy of the answer to the form's informant-code question, or "".
     informant_code: Mapped[str] = mapped_column(default="")
+    # Excluded from the indices, the use table and the Darwin Core Archive.
+    is_practice: Mapped[bool] = mapped_column(server_default="false")
 
     published_form: Mapped[FormVersion] = relationship()
     answers: Mapped[list["Answer"]] = relationship(

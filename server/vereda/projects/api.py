@@ -46,7 +46,7 @@ def list_projects() -> list[dict[str, Any]]:
             "name": project.name,
             "role": role,
             "forms_version": project.forms_version,
-            "use_categories": project.use_categories,
+            "use_categories": project.active_use_categories,
         }
         for project, role in rows
     ]

@@ -30,6 +30,10 @@ class Project(Model):
         order_by="UseCategory.position", cascade="all, delete-orphan", passive_deletes=True
     )
 
+    @property
+    def active_use_categories(self) -> list["UseCategory"]:
+        return [category for category in self.use_categories if not category.is_archived]
+
 
 class Membership(Model):
     __tablename__ = "memberships"
@@ -81,3 +85,5 @@ class UseCategory(Model):
     id: Mapped[str] = mapped_column(primary_key=True)
     label: Mapped[TextMap] = mapped_column(JSONB)
     position: Mapped[int]
+    # A removed category keeps its row, so that plant records keep what was recorded.
+    is_archived: Mapped[bool] = mapped_column(default=False, server_default="false")

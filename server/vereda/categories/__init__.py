@@ -1,0 +1,1 @@
+"""Editing of the use categories of a project."""

@@ -1,0 +1,1 @@
+"""Export of occurrences as a Darwin Core Archive."""

@@ -1,0 +1,1 @@
+"""Ethnobotanical indices: their computation, pages, downloads and command."""

@@ -1,0 +1,1 @@
+"""The grouping of interviews into informants."""
