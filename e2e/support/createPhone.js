@@ -8,17 +8,18 @@ export const submitCredentials = async (page, { email, password }) => {
   await page.locator('[name="password"]').press('Enter');
 };
 
-const readStorageText = async () => {
+const readFilesInPage = async () => {
   const readRequest = request =>
     new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-  const texts = [JSON.stringify({ ...localStorage })];
-  for (const { name } of await indexedDB.databases()) {
-    const database = await readRequest(indexedDB.open(name));
+  const files = [];
+  for (const { name: area } of await indexedDB.databases()) {
+    const database = await readRequest(indexedDB.open(area));
     const store = database.transaction('files').objectStore('files');
-    const files = await readRequest(store.getAll());
-    texts.push(...files.map(bytes => new TextDecoder().decode(bytes)));
+    for (const bytes of await readRequest(store.getAll())) {
+      files.push({ area, text: new TextDecoder().decode(bytes) });
+    }
   }
-  return texts.join('\n');
+  return files;
 };
 
 /** Drives the preview in `page`. */
@@ -71,7 +72,10 @@ export const createPhone = ({ page, previewUrl, t }) => {
         args => window.preview.device.database.query(...args),
         [sql, parameters],
       ),
-    /** Every stored byte of the device, decoded as UTF-8. */
-    readStorageText: () => page.evaluate(readStorageText),
+    /**
+     * Every stored file, decoded as UTF-8: [{area, text}], where area is
+     * 'database', 'files', 'cache' or 'keystore'.
+     */
+    readFiles: () => page.evaluate(readFilesInPage),
   };
 };
