@@ -51,5 +51,5 @@ def add_cited_plants(interview: Interview, random: Random, *, has_photos: bool) 
         refresh_plant_search(plant)
         if has_photos:
             add_photo(plant, demo_plant.appearance, demo_plant.scientific_name, plant.created_at)
-        if plant.collected:
+        if plant.collected and random.random() < 0.4:
             add_recording(plant, random.randint(4, 9), plant.created_at)

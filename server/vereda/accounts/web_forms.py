@@ -2,8 +2,10 @@
 
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
+from marshmallow import fields
+from marshmallow.exceptions import MarshmallowError
 from wtforms import EmailField, PasswordField, RadioField, StringField
-from wtforms.validators import Email, Length, ValidationError
+from wtforms.validators import Length, ValidationError
 
 from vereda.accounts.service import (
     MAX_PASSWORD_LENGTH,
@@ -16,9 +18,17 @@ from vereda.console.inputs import MAX_NAME_LENGTH, REQUIRED, build_choices, clea
 MAX_EMAIL_LENGTH = 254
 
 
+def check_email_syntax(_form: FlaskForm, field: EmailField) -> None:
+    """WTForms' own validator refuses private domains such as `.local`, which a team may use."""
+    try:
+        fields.Email().deserialize(field.data)
+    except MarshmallowError as error:
+        message = gettext("Enter an email address, such as name@example.org.")
+        raise ValidationError(message) from error
+
+
 def create_email_field() -> EmailField:
-    message = lazy_gettext("Enter an email address, such as name@example.org.")
-    validators = [REQUIRED, limit_length(MAX_EMAIL_LENGTH), Email(message)]
+    validators = [REQUIRED, limit_length(MAX_EMAIL_LENGTH), check_email_syntax]
     return EmailField(lazy_gettext("Email"), validators, filters=[clean_text])
 
 

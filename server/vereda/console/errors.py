@@ -47,7 +47,7 @@ def is_page_request() -> bool:
     return is_console_request() or request.path == APP_SIGN_IN_PATH
 
 
-def render_error_page(error: HTTPException) -> tuple[str, int]:
+def render_error_page(error: HTTPException) -> tuple[str, int, list[tuple[str, str]]]:
     status = error.code or 500
     if isinstance(error, CSRFError):
         title, explanation = EXPIRED_FORM_MESSAGE
@@ -60,4 +60,4 @@ def render_error_page(error: HTTPException) -> tuple[str, int]:
         explanation=explanation,
         is_home_linked=is_console_request(),
     )
-    return page, status
+    return page, status, error.get_headers()

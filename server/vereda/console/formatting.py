@@ -40,6 +40,12 @@ def format_duration(total_seconds: float) -> str:
     return f"{hours}:{minutes:02}:{seconds:02}" if hours else f"{minutes}:{seconds:02}"
 
 
+def format_total_duration(total_seconds: float) -> str:
+    if total_seconds < 3600:
+        return f"{ceil(total_seconds / 60)} min"
+    return f"{format_decimal(total_seconds / 3600, '#,##0.#')} h"
+
+
 def format_file_size(byte_count: int) -> str:
     if byte_count < 1_000_000:
         return f"{ceil(byte_count / 1_000)} kB"
@@ -59,6 +65,7 @@ TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
     "utc_datetime": format_utc_datetime,
     "time_ago": format_time_ago,
     "duration": format_duration,
+    "total_duration": format_total_duration,
     "file_size": format_file_size,
     "location": format_location,
 }

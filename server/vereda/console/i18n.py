@@ -54,7 +54,7 @@ def select_locale() -> str:
     candidates = [
         request.args.get("language"),
         request.cookies.get(LANGUAGE_COOKIE),
-        request.accept_languages.best_match(LANGUAGE_NAMES),
+        *(tag.split("-")[0].lower() for tag in request.accept_languages.values()),
     ]
     return LOCALES[next((code for code in candidates if code in LOCALES), DEFAULT_LANGUAGE)]
 

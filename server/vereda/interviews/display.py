@@ -75,7 +75,7 @@ def format_answer(question: Question, value: Any) -> str:
         case "single":
             return format_label(labels[value])
         case "multi":
-            return ", ".join(format_label(labels[option_id]) for option_id in value)
+            return ", ".join(format_label(label) for key, label in labels.items() if key in value)
         case "date":
             return str(format_date(date.fromisoformat(value), "long"))
         case "bool":

@@ -10,7 +10,7 @@ from vereda.overview.charts import get_max_count, list_day_bars, list_researcher
 from vereda.overview.statistics import count_items, sum_media
 from vereda.plants.models import PlantRecord
 
-LATEST_INTERVIEW_COUNT = 5
+LATEST_INTERVIEW_COUNT = 3
 
 blueprint = create_project_blueprint("overview", __name__)
 

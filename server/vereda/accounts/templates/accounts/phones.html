@@ -5,9 +5,9 @@
   {% if not phones %}<p class="muted">{{ _("No phone is signed in.") }}</p>{% endif %}
   <ul class="divided">
     {% for phone in phones %}
-      <li class="row">
+      <li class="row end">
         <span class="avatar">{{ ui.icon("cellphone") }}</span>
-        <div class="grow">
+        <div class="grow roomy">
           <strong>{{ _("Last contact %(time)s", time=phone.last_used_at | time_ago) }}</strong>
           <p class="muted small">{{ _("Signed in %(time)s", time=phone.created_at | utc_datetime) }}</p>
         </div>

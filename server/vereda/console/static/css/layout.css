@@ -2,6 +2,7 @@
   display: grid;
   grid-template-columns: 15.75rem minmax(0, 1fr);
   min-height: 100dvh;
+  background: linear-gradient(var(--header) 0 0) left / 15.75rem no-repeat;
 }
 .page {
   display: flex;
@@ -82,6 +83,9 @@
   flex: 1;
   min-width: 0;
 }
+.grow.roomy {
+  flex-basis: 12rem;
+}
 .narrow {
   width: 100%;
   max-width: 40rem;
@@ -109,6 +113,7 @@
 @media (width < 54rem) {
   .shell {
     grid-template: auto 1fr / minmax(0, 1fr);
+    background: none;
   }
   .page {
     gap: 16px;

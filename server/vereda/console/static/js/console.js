@@ -65,9 +65,3 @@ document.querySelectorAll('form[data-confirm-leave]').forEach(form => {
     window.removeEventListener('beforeunload', confirmLeave),
   );
 });
-
-document
-  .querySelectorAll('form.filters select')
-  .forEach(select =>
-    select.addEventListener('change', () => select.form.requestSubmit()),
-  );

@@ -16,7 +16,7 @@ let refreshTimer = null;
 const replaceRegion = (region, freshRegion) => {
   // A region that holds a player in use keeps it; the next reload shows the rest.
   const isUnchanged = freshRegion.innerHTML === serverHtmlById.get(region.id);
-  if (isUnchanged || region.querySelector('waveform-player.started')) {
+  if (isUnchanged || region.querySelector('waveform-player.current')) {
     return;
   }
   const focusedUrl = region.querySelector('a:focus')?.href;

@@ -1,3 +1,4 @@
+{% set user_projects = list_user_memberships(get_user()) | map(attribute="project") | list %}
 <aside class="sidebar">
   <div class="sidebar-top">
     <a class="brand" href="{{ url_for('console.show_home') }}">Vereda</a>
@@ -13,7 +14,7 @@
         {{ ui.icon("unfold-more-horizontal") }}
       </summary>
       <div class="project-options">
-        {% for option in list_user_memberships(get_user()) | map(attribute="project") %}
+        {% for option in user_projects %}
           <a class="nav-link" href="{{ url_for('overview.show_overview', project_id=option.id) }}"
              {% if option == project %}aria-current="true"{% endif %}>{{ option.name }}</a>
         {% endfor %}
@@ -28,6 +29,14 @@
           <a class="nav-link" href="{{ url_for(entry.endpoint) }}"
              {% if entry.is_current() %}aria-current="page"{% endif %}>
             {{ ui.icon(entry.icon) }}{{ entry.label }}
+          </a>
+        {% endfor %}
+      </nav>
+    {% else %}
+      <nav aria-label="{{ _('Projects') }}">
+        {% for option in user_projects %}
+          <a class="nav-link" href="{{ url_for('overview.show_overview', project_id=option.id) }}">
+            {{ ui.icon("sprout-outline") }}{{ option.name }}
           </a>
         {% endfor %}
       </nav>

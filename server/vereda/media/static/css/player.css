@@ -6,7 +6,7 @@
   padding: 14px 8px 14px 16px;
 }
 /* The player in use stays in view while the answers scroll. */
-.player.playing {
+.player.current {
   position: sticky;
   z-index: 1;
   top: 8px;

@@ -83,7 +83,10 @@ class WaveformPlayer extends HTMLElement {
   async play() {
     const errorMessage = this.querySelector('[role="alert"]');
     errorMessage.hidden = true;
-    document.querySelectorAll('audio').forEach(audio => audio.pause());
+    document.querySelectorAll('waveform-player').forEach(player => {
+      player.audio.pause();
+      player.classList.toggle('current', player === this);
+    });
     if (this.audio.error) {
       this.audio.load();
     }

@@ -22,7 +22,7 @@
           ("forum-outline", _("Interviews"), interview_count | decimalformat, "interview_pages.list_interviews"),
           ("leaf", _("Plant records"), plant_count | decimalformat, "plant_pages.list_plants"),
           ("camera-outline", _("Photos"), media_totals.photo_count | decimalformat, "plant_pages.list_plants"),
-          ("microphone-outline", _("Audio"), media_totals.duration_s | duration, "interview_pages.list_interviews"),
+          ("microphone-outline", _("Audio"), media_totals.duration_s | total_duration, "interview_pages.list_interviews"),
         ] %}
           <a class="card" href="{{ url_for(endpoint) }}">
             <p class="facts">{{ ui.fact(icon_name, label) }}</p>

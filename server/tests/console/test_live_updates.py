@@ -1,0 +1,73 @@
+import pytest
+
+from tests.support.browser import build_project_path, create_browser
+from tests.support.factories import create_member, create_user
+from tests.support.phone import build_interview, create_phone
+
+
+@pytest.fixture
+def connect(app, project):
+    def connect_socket(browser, project_id=str(project.id)):
+        with app.app_context():
+            return app.extensions["socketio"].test_client(
+                app, flask_test_client=browser, auth={"projectId": project_id}
+            )
+
+    return connect_socket
+
+
+@pytest.fixture
+def send_interview(app, form, researcher):
+    return lambda: create_phone(app, researcher).post("/interviews", build_interview(form))
+
+
+def list_event_names(socket):
+    return [event["name"] for event in socket.get_received()]
+
+
+def test_arrival_reaches_the_administrator(connect, browser, send_interview):
+    socket = connect(browser)
+
+    send_interview()
+
+    assert list_event_names(socket) == ["arrival"]
+
+
+def test_arrival_reaches_its_author(app, connect, researcher, send_interview):
+    socket = connect(create_browser(app, researcher))
+
+    send_interview()
+
+    assert list_event_names(socket) == ["arrival"]
+
+
+def test_arrival_does_not_reach_another_researcher(app, connect, project, send_interview):
+    socket = connect(create_browser(app, create_member(project)))
+
+    send_interview()
+
+    assert list_event_names(socket) == []
+
+
+def test_arrival_does_not_reach_a_removed_administrator(
+    app, connect, browser, project, send_interview
+):
+    former_admin = create_member(project, "admin")
+    socket = connect(create_browser(app, former_admin))
+    browser.post(build_project_path(project, f"team/members/{former_admin.id}/remove"))
+
+    send_interview()
+
+    assert list_event_names(socket) == ["access_changed"]
+
+
+def test_connection_is_refused_to_an_anonymous_visitor(connect, client):
+    assert not connect(client).is_connected()
+
+
+def test_connection_is_refused_to_a_non_member(app, connect):
+    assert not connect(create_browser(app, create_user())).is_connected()
+
+
+def test_connection_is_refused_for_a_malformed_project_id(connect, browser):
+    assert not connect(browser, project_id="latest").is_connected()
