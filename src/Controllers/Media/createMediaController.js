@@ -61,8 +61,9 @@ export const createMediaController = (
 
   /** Never rejects: the app must open on a full disk, and releaseOwner retries. */
   const recoverMedia = async () => {
-    await photos.recoverPhotos();
+    // Recordings first: an empty one loses its row, and its files become orphans.
     await recording.recoverRecordings();
+    await photos.recoverPhotos();
     await storage.refreshStorage();
   };
 
