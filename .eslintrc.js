@@ -124,13 +124,18 @@ module.exports = {
       env: { node: true },
     },
     {
-      files: ['dev/preview/**', 'e2e/**', 'server/**'],
+      files: ['dev/fakes/browser/**', 'dev/preview/**', 'e2e/**', 'server/**'],
       env: { browser: true },
+      rules: { 'no-alert': 'off' },
     },
     {
-      // These files use Playwright's test and expect.
+      // Playwright has its own expect, and its fixtures call use().
       files: ['e2e/**'],
-      rules: { 'jest/valid-expect': 'off', 'no-empty-pattern': 'off' },
+      rules: {
+        'jest/valid-expect': 'off',
+        'no-empty-pattern': 'off',
+        'react-hooks/rules-of-hooks': 'off',
+      },
     },
   ],
 };

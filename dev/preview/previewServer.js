@@ -17,19 +17,31 @@ const DIRECTORIES_BY_ROUTE = {
   '/sql.js': 'node_modules/sql.js/dist',
 };
 
+// Metro is slow to load, and serving a finished bundle does not need it.
+const loadMetro = async () => {
+  const metro = require('metro');
+  const config = await metro.loadConfig({
+    config: path.join(__dirname, 'metro.config.js'),
+  });
+  return { metro, config };
+};
+
 /** Bundles the preview once, in development mode, into outputPath. */
-const buildBundle = outputPath =>
-  require('metro').runBuild(require('./metro.config'), {
+const buildBundle = async outputPath => {
+  const { metro, config } = await loadMetro();
+  await metro.runBuild(config, {
     entry: 'dev/preview/index.js',
     platform: 'web',
     dev: true,
     minify: false,
     out: outputPath,
   });
+};
 
 const createMetroMiddleware = async () => {
-  const config = require('./metro.config');
-  return (await require('metro').createConnectMiddleware(config)).middleware;
+  const { metro, config } = await loadMetro();
+  return (await metro.createConnectMiddleware(config, { watch: true }))
+    .middleware;
 };
 
 /**
