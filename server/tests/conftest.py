@@ -35,7 +35,11 @@ def migrated_app(database_url):
             "SECRET_KEY": uuid4().hex,
             "WTF_CSRF_ENABLED": False,
             "MAIL_DEFAULT_SENDER": "vereda@example.org",
-            "CELERY": {"task_always_eager": True, "task_eager_propagates": True},
+            "CELERY": {
+                "broker_url": "memory://localhost",
+                "task_always_eager": True,
+                "task_eager_propagates": True,
+            },
         }
     )
     app.test_client_class = IsolatedClient

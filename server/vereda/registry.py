@@ -16,6 +16,8 @@ MODULE_NAMES = [
     "vereda.corrections.models",
     "vereda.deletion.models",
     "vereda.deletion.tasks",
+    "vereda.exports.models",
+    "vereda.exports.tasks",
     "vereda.forms.models",
     "vereda.informants.models",
     "vereda.interviews.models",

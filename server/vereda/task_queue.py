@@ -33,6 +33,14 @@ CELERY_CONFIG: dict[str, Any] = {
             "task": "vereda.deletion.tasks.delete_pending_objects",
             "schedule": timedelta(minutes=5),
         },
+        "resume-exports": {
+            "task": "vereda.exports.tasks.resume_exports",
+            "schedule": timedelta(minutes=1),
+        },
+        "remove-expired-exports": {
+            "task": "vereda.exports.tasks.remove_expired_exports",
+            "schedule": timedelta(hours=1),
+        },
         "remove-abandoned-uploads": {
             "task": "vereda.media.tasks.remove_abandoned_uploads",
             "schedule": timedelta(hours=1),

@@ -6,6 +6,7 @@ import unicodedata
 # PostgreSQL rejects NUL and XML rejects the others. Tab, line feed and carriage return are kept.
 CONTROL_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\ufffe\uffff]")
 PAGE_BREAKS = re.compile("[\x0b\x0c]")
+COMBINING_ACCENTS = re.compile("[\u0300-\u036f]")
 LONE_SURROGATES = re.compile("[\ud800-\udfff]")
 
 
@@ -20,5 +21,4 @@ def sanitize_text(text: str) -> str:
 def normalize_for_search(text: str) -> str:
     """Fold case, remove accents and collapse whitespace."""
     decomposed = unicodedata.normalize("NFKD", sanitize_text(text)).casefold()
-    letters = "".join(character for character in decomposed if not unicodedata.combining(character))
-    return " ".join(letters.split())
+    return " ".join(COMBINING_ACCENTS.sub("", decomposed).split())

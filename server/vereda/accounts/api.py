@@ -9,7 +9,7 @@ blueprint = ApiBlueprint("sessions", description="Phone sessions", is_public=Tru
 
 @blueprint.post("/auth/refresh")
 @blueprint.doc(security=[])
-@blueprint.arguments(RefreshRequestSchema, as_kwargs=True)
+@blueprint.arguments(RefreshRequestSchema(), as_kwargs=True)
 @blueprint.response(200, TokensSchema)
 @blueprint.errors("refresh_refused")
 def refresh_access_token(refresh_token: str, code_verifier: str) -> Tokens:

@@ -1,10 +1,15 @@
 """`flask accounts` commands."""
 
 import click
-from email_validator import EmailNotValidError, validate_email
 from flask.cli import AppGroup
 
-from vereda.accounts.service import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, create_user, find_user
+from vereda.accounts.service import (
+    MAX_PASSWORD_LENGTH,
+    MIN_PASSWORD_LENGTH,
+    create_user,
+    find_user,
+    is_valid_email,
+)
 from vereda.database import db
 
 accounts_commands = AppGroup("accounts", help="Manage accounts.")
@@ -16,10 +21,8 @@ accounts_commands = AppGroup("accounts", help="Manage accounts.")
 @click.password_option()
 def create_admin(email: str, name: str, password: str) -> None:
     """Create an account that can create projects and invite a team."""
-    try:
-        validate_email(email.strip(), check_deliverability=False, test_environment=True)
-    except EmailNotValidError as error:
-        raise click.BadParameter(str(error), param_hint="--email") from error
+    if not is_valid_email(email.strip()):
+        raise click.BadParameter(f"{email!r} is not an email address.", param_hint="--email")
     if find_user(email):
         raise click.BadParameter(f"{email} already has an account.", param_hint="--email")
     if not name.strip():

@@ -2,8 +2,7 @@
 
 import json
 from collections import defaultdict
-from collections.abc import Callable
-from typing import Any, TypeVar
+from typing import Any
 
 from flask import Request, request
 from flask_smorest import Blueprint
@@ -16,8 +15,6 @@ from vereda.api.schemas import ErrorSchema
 from vereda.config import MEBIBYTE
 
 MAX_BODY_SIZE = 8 * MEBIBYTE
-
-View = TypeVar("View", bound=Callable[..., Any])
 
 
 class JsonBodyParser(FlaskParser):
@@ -40,19 +37,17 @@ class ApiBlueprint(Blueprint):
         if not is_public:
             self.before_request(authenticate_request)
 
-    def errors(self, *codes: str) -> Callable[[View], View]:
+    def errors(self, *codes: str) -> Any:
         """Document the error codes that a route returns besides the general ones."""
         codes_by_status = defaultdict(list)
         for code in codes:
             codes_by_status[ERRORS[code][0]].append(code)
-
-        def decorate(view: View) -> View:
-            for status, status_codes in codes_by_status.items():
-                description = ", ".join(status_codes)
-                view = self.alt_response(status, schema=ErrorSchema, description=description)(view)
-            return view
-
-        return decorate
+        content = {"application/json": {"schema": ErrorSchema}}
+        responses = {
+            status: {"description": ", ".join(status_codes), "content": content}
+            for status, status_codes in codes_by_status.items()
+        }
+        return self.doc(responses=responses)
 
 
 def read_body() -> None:

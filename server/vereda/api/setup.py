@@ -28,7 +28,7 @@ BLUEPRINTS = [
 
 
 class PhoneApi(Api):
-    ERROR_SCHEMA = ErrorSchema
+    ERROR_SCHEMA = ErrorSchema  # type: ignore[assignment]
 
 
 def init_api(app: Flask) -> None:

@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Sequence
+from typing import cast
 from uuid import UUID
 
 from blinker import Namespace
@@ -74,8 +75,10 @@ def delete_media(
 ) -> list[UUID]:
     is_owned = or_(model.interview_id.in_(interview_ids), model.plant_id.in_(plant_ids))
     query = select(model).where(is_owned).with_for_update()
+    result = db.session.scalars(query.execution_options(populate_existing=True))
+    rows = cast(Sequence[MediaUpload | MediaFile], result.all())
     media_ids = []
-    for media in db.session.scalars(query.execution_options(populate_existing=True)).all():
+    for media in rows:
         multipart_id = media.multipart_id if isinstance(media, MediaUpload) else None
         schedule_object_deletion(media.encrypted_key, multipart_id)
         schedule_object_deletion(media.original_key)

@@ -111,7 +111,10 @@ def lock_interview(interview_id: UUID, author_id: UUID) -> Row[*tuple[Any, ...]]
 
 def load_stored_answers(interview_id: UUID) -> dict[str, StoredAnswer]:
     rows = db.session.connection().execute(SELECT_STORED_ANSWERS, {"interview_id": interview_id})
-    return {question_id: StoredAnswer(*columns) for question_id, *columns in rows}
+    return {
+        question_id: StoredAnswer(value, revision, is_corrected)
+        for question_id, value, revision, is_corrected in rows
+    }
 
 
 def sanitize_value(value: Any) -> Any:

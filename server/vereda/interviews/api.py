@@ -1,6 +1,8 @@
 from typing import Any
 from uuid import UUID
 
+from flask import Response, jsonify
+
 from vereda.api.authentication import get_user_id
 from vereda.api.blueprint import ApiBlueprint
 from vereda.api.schemas import ConfirmationSchema
@@ -13,7 +15,7 @@ blueprint = ApiBlueprint("interviews", description="Interviews and answers")
 
 
 @blueprint.post("/interviews")
-@blueprint.arguments(InterviewSchema)
+@blueprint.arguments(InterviewSchema())
 @blueprint.response(200, ConfirmationSchema)
 @blueprint.errors(
     "unauthorized", "access_revoked", "id_conflict", "deleted", "invalid_request", "form_not_found"
@@ -28,10 +30,10 @@ def post_interview(interview: dict[str, Any]) -> dict[str, UUID]:
 
 
 @blueprint.post("/interviews/<uuid:interview_id>/answers")
-@blueprint.arguments(AnswerBatchSchema, as_kwargs=True)
+@blueprint.arguments(AnswerBatchSchema(), as_kwargs=True)
 @blueprint.response(200, AnswerResultsSchema)
 @blueprint.errors("unauthorized", "access_revoked", "interview_not_found", "deleted", "too_large")
-def post_answers(interview_id: UUID, answers: list[dict[str, Any]]) -> dict[str, Any]:
+def post_answers(interview_id: UUID, answers: list[dict[str, Any]]) -> Response:
     """Create, update or clear answers
 
     Each answer is accepted or refused by itself. The refusal codes are question_deleted,
@@ -39,7 +41,8 @@ def post_answers(interview_id: UUID, answers: list[dict[str, Any]]) -> dict[str,
     """
     refusals = receive_answers(interview_id, answers, get_user_id())
     answer_ids = [answer["id"] for answer in answers]
-    return {"results": list(map(build_result, answer_ids, refusals))}
+    # The results already have the wire format, and a Response skips their dump by the schema.
+    return jsonify(results=list(map(build_result, answer_ids, refusals)))
 
 
 def build_result(answer_id: UUID, refusal: AnswerRefusal | None) -> dict[str, Any]:

@@ -20,7 +20,7 @@ PART_BODY = {
 
 
 @blueprint.post("/media/uploads")
-@blueprint.arguments(UploadRequestSchema)
+@blueprint.arguments(UploadRequestSchema())
 @blueprint.response(200, UploadSchema)
 @blueprint.errors(
     "unauthorized",

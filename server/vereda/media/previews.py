@@ -1,7 +1,7 @@
 """Conversion of an original into what a browser displays or plays."""
 
 from math import ceil
-from typing import IO
+from typing import Any, BinaryIO
 
 import numpy as np
 import soundfile
@@ -12,14 +12,18 @@ THUMBNAIL_QUALITY = 80
 MAX_PHOTO_PIXEL_COUNT = 50_000_000
 PEAK_COUNT = 400
 # About 40 kbit/s at 16 kHz. A constant bit rate lets a browser seek exactly.
-MP3_OPTIONS = {"format": "MP3", "bitrate_mode": "CONSTANT", "compression_level": 0.8}
+MP3_OPTIONS: dict[str, Any] = {
+    "format": "MP3",
+    "bitrate_mode": "CONSTANT",
+    "compression_level": 0.8,
+}
 
 
 class UndecodableMediaError(Exception):
     """The original is authentic, but is not the image or audio that its kind declares."""
 
 
-def write_thumbnail(original: IO[bytes], output: IO[bytes]) -> None:
+def write_thumbnail(original: BinaryIO, output: BinaryIO) -> None:
     try:
         with Image.open(original, formats=["JPEG"]) as image:
             if image.width * image.height > MAX_PHOTO_PIXEL_COUNT:
@@ -31,7 +35,7 @@ def write_thumbnail(original: IO[bytes], output: IO[bytes]) -> None:
     thumbnail.save(output, "JPEG", quality=THUMBNAIL_QUALITY)
 
 
-def write_mp3(original: IO[bytes], output: IO[bytes]) -> list[float]:
+def write_mp3(original: BinaryIO, output: BinaryIO) -> list[float]:
     """Encode the WAV file `original` block by block, and return its waveform peaks."""
     try:
         source = soundfile.SoundFile(original)

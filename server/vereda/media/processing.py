@@ -3,7 +3,7 @@
 import io
 import logging
 from tempfile import TemporaryFile
-from typing import IO
+from typing import BinaryIO
 
 from sqlalchemy import func, select
 
@@ -37,7 +37,7 @@ def process_media_file(media_file: MediaFile) -> None:
 
 
 def write_preview(
-    media_file: MediaFile, original: IO[bytes], preview: IO[bytes]
+    media_file: MediaFile, original: BinaryIO, preview: BinaryIO
 ) -> list[float] | None:
     """Return the peaks of a recording. `preview` stays empty if `original` cannot be decoded."""
     try:

@@ -39,7 +39,7 @@ class PlantSchema(ReceivedItemSchema, RecordingPositionSchema):
 
 
 @blueprint.post("/plants")
-@blueprint.arguments(PlantSchema)
+@blueprint.arguments(PlantSchema())
 @blueprint.response(200, ConfirmationSchema)
 @blueprint.errors(
     "unauthorized",
