@@ -13,6 +13,7 @@ from werkzeug.serving import make_server
 from dev.application import create_dev_app
 from dev.databases import create_database_if_missing, get_database_url
 from dev.demo_data import load_demo_data
+from vereda.exports.tasks import remove_expired_exports, resume_exports
 from vereda.media.tasks import process_pending_media
 
 INSTANCE_DIRECTORY = Path(__file__).parent.parent / "instance"
@@ -45,6 +46,8 @@ def run_server(
     server = make_server(host, port, app, threaded=True)
     with start_worker(app.extensions["celery"], perform_ping_check=False, loglevel="WARNING"):
         process_pending_media.delay()
+        remove_expired_exports.delay()
+        resume_exports.delay()
         click.echo(f"Server: http://localhost:{port}")
         server.serve_forever()
 

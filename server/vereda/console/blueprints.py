@@ -6,6 +6,7 @@ PAGE_MODULE_NAMES = [
     "vereda.console.views",
     "vereda.corrections.views",
     "vereda.deletion.views",
+    "vereda.exports.views",
     "vereda.forms.designer_views",
     "vereda.forms.import_views",
     "vereda.forms.views",

@@ -48,6 +48,13 @@ NAVIGATION_ENTRIES = [
         lazy_gettext("Forms"), "clipboard-text-outline", "form_pages.list_forms", "forms"
     ),
     NavigationEntry(lazy_gettext("Team"), "account-multiple-outline", "team.show_team", "team"),
+    NavigationEntry(
+        lazy_gettext("Exports"),
+        "tray-arrow-down",
+        "exports.show_exports",
+        "exports",
+        is_admin_only=False,
+    ),
 ]
 
 

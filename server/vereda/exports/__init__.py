@@ -1,0 +1,1 @@
+"""Exports of received data, built by Celery and kept in object storage until they expire."""

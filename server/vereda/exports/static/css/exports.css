@@ -1,0 +1,86 @@
+.export-settings {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+  gap: 16px;
+}
+.offer {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 14px;
+}
+.offer h3,
+.export h3 {
+  font-size: 1.1875rem;
+  line-height: 1.3;
+}
+.offer-icon,
+.export-format {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 48px;
+  height: 48px;
+  border-radius: var(--radius);
+  background: var(--primary-soft);
+  color: var(--primary);
+}
+.offer-heading {
+  display: grid;
+  gap: 2px;
+}
+.offer-body {
+  grid-column: 2;
+}
+.offer-count {
+  margin-inline-start: auto;
+}
+#files {
+  scroll-margin-top: 100vh;
+}
+.export {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 14px;
+}
+.export .list-item {
+  align-items: start;
+}
+.export .list-item form {
+  margin-inline-end: -10px;
+}
+.export-format {
+  width: 4rem;
+  font-size: 0.6875rem;
+  font-weight: 600;
+  text-transform: uppercase;
+}
+.export:is([data-state='failed'], [data-state='withdrawn']) .export-format {
+  background: var(--background);
+  color: var(--muted);
+}
+.no-exports {
+  display: grid;
+  gap: 8px;
+  justify-items: center;
+  padding-block: 36px;
+  border-style: dashed;
+  border-color: var(--outline);
+  background: none;
+  text-align: center;
+}
+@media (width < 70rem) {
+  #files {
+    scroll-margin-top: 16px;
+  }
+}
+@media (width < 34rem) {
+  .offer-body {
+    grid-column: 1 / -1;
+  }
+  .offer-body .button {
+    flex: 1;
+  }
+  .offer-count {
+    flex-basis: 100%;
+  }
+}
