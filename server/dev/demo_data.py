@@ -10,6 +10,7 @@ from marshmallow import EXCLUDE
 from sqlalchemy import select
 
 from dev.received_data.loader import load_received_data
+from dev.received_data.species import load_species
 from vereda.accounts.models import User
 from vereda.accounts.service import create_user
 from vereda.database import db
@@ -34,6 +35,7 @@ def load_demo_data(*, is_admin_only: bool) -> None:
     if not is_admin_only:
         projects = [create_project(data, members) for data in read_json("demo/projects.json")]
         load_received_data(projects[0])
+        load_species(projects[0])
     db.session.commit()
 
 

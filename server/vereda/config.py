@@ -36,7 +36,12 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "MAX_FORM_MEMORY_SIZE": 2 * MEBIBYTE,
     "RATELIMIT_STORAGE_URI": "memory://",
     "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
-    "SQLALCHEMY_ENGINE_OPTIONS": {"pool_pre_ping": True, "hide_parameters": True},
+    "SQLALCHEMY_ENGINE_OPTIONS": {
+        "pool_pre_ping": True,
+        "connect_args": {"connect_timeout": 10},
+        # Keeps answers and file keys out of logged errors.
+        "hide_parameters": True,
+    },
     "API_TITLE": "Vereda",
     "API_VERSION": "1",
     "OPENAPI_VERSION": "3.1.0",
