@@ -23,6 +23,12 @@ KEYWORDS = {
 }
 
 
+def list_translated_directories() -> list[Path]:
+    """Return the packages that have templates or catalogs."""
+    with_catalogs = [path.parent for path in PACKAGE_DIRECTORY.glob("*/locales")]
+    return sorted({*list_subject_directories(), *with_catalogs})
+
+
 def extract_messages(subject_directory: Path) -> Catalog:
     template = Catalog()
     for _, _, message_id, _, context in extract_from_dir(
@@ -63,7 +69,7 @@ def update_catalog(subject_directory: Path, language: str) -> None:
     catalog.update(
         extract_messages(subject_directory), no_fuzzy_matching=True, update_creation_date=False
     )
-    for directory in list_subject_directories():
+    for directory in list_translated_directories():
         for translated in read_catalog(directory, language):
             message = catalog.get(translated.id, translated.context)
             if message and not any(message.string or ""):
@@ -73,6 +79,6 @@ def update_catalog(subject_directory: Path, language: str) -> None:
 
 if __name__ == "__main__":
     requested_directories = [PACKAGE_DIRECTORY / name for name in sys.argv[1:]]
-    for requested_directory in requested_directories or list_subject_directories():
+    for requested_directory in requested_directories or list_translated_directories():
         for catalog_language in CATALOG_LOCALES:
             update_catalog(requested_directory, catalog_language)

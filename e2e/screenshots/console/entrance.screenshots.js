@@ -1,6 +1,6 @@
 import { RESEARCHER } from '../../../__tests__/support/accounts';
 import { buildProjectUrl, submitForm } from '../../console/support/demoPages';
-import { test } from '../../support/screenshotFixtures';
+import { expect, test } from '../../support/screenshotFixtures';
 
 const APP_SIGN_IN_QUERY = new URLSearchParams({
   state: 's'.repeat(43),
@@ -25,9 +25,12 @@ test('sign-in', async ({ capture, locale, page, server }) => {
 test('password reset', async ({ capture, page, server }) => {
   await page.goto(`${server.url}/console/forgot-password`);
   await capture('forgot-password');
-  await page.locator('#email').fill('nobody@example.org');
+  await page.locator('#email').fill(RESEARCHER.email);
   await submitForm(page, page.locator('#email'));
   await capture('forgot-password-sent');
+  await expect.poll(server.readOutbox).toHaveLength(1);
+  await page.goto(String(server.readOutbox()[0]).match(/http:\S+/)[0]);
+  await capture('reset-password');
   await page.goto(`${server.url}/console/reset-password/expired`);
   await capture('reset-link-expired');
 });

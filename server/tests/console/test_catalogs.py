@@ -3,12 +3,16 @@ from collections import defaultdict
 
 import pytest
 
-from dev.catalogs import CATALOG_LOCALES, extract_messages, read_catalog
-from vereda.console.subjects import list_subject_directories
+from dev.catalogs import (
+    CATALOG_LOCALES,
+    extract_messages,
+    list_translated_directories,
+    read_catalog,
+)
 
 pytestmark = pytest.mark.parametrize("language", CATALOG_LOCALES)
 for_each_subject = pytest.mark.parametrize(
-    "directory", list_subject_directories(), ids=lambda directory: directory.name
+    "directory", list_translated_directories(), ids=lambda directory: directory.name
 )
 
 
@@ -59,7 +63,7 @@ def test_translations_keep_the_placeholders_of_their_messages(directory, languag
 
 def test_catalogs_agree_on_a_message_that_they_share(language):
     translations = defaultdict(set)
-    for directory in list_subject_directories():
+    for directory in list_translated_directories():
         for key, message in index_messages(read_catalog(directory, language)).items():
             translations[key].add(message.string)
 

@@ -1,8 +1,12 @@
+from socket import socket as create_tcp_socket
+
 import pytest
+from flask import Flask
 
 from tests.support.browser import build_project_path, create_browser
 from tests.support.factories import create_member, create_user
 from tests.support.phone import build_interview, create_phone
+from vereda.console.live import init_live_updates
 
 
 @pytest.fixture
@@ -71,3 +75,14 @@ def test_connection_is_refused_to_a_non_member(app, connect):
 
 def test_connection_is_refused_for_a_malformed_project_id(connect, browser):
     assert not connect(browser, project_id="latest").is_connected()
+
+
+def test_sending_succeeds_while_redis_refuses_connections(app, send_interview, monkeypatch):
+    with create_tcp_socket() as closed_port:
+        closed_port.bind(("127.0.0.1", 0))
+        redis_app = Flask(__name__)
+        redis_app.config["REDIS_URL"] = f"redis://127.0.0.1:{closed_port.getsockname()[1]}"
+        init_live_updates(redis_app)
+        monkeypatch.setitem(app.extensions, "socketio", redis_app.extensions["socketio"])
+
+        assert send_interview().status_code == 200

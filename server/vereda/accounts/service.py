@@ -6,6 +6,8 @@ from secrets import token_hex
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerificationError
+from marshmallow import ValidationError
+from marshmallow.validate import Email
 from sqlalchemy import select
 
 from vereda.accounts.models import User
@@ -20,6 +22,15 @@ password_hasher = PasswordHasher()
 
 def normalize_email(email: str) -> str:
     return sanitize_text(email).strip().lower()
+
+
+def is_valid_email(email: str) -> bool:
+    """Check the syntax only, so that a team's private domain such as `.local` is accepted."""
+    try:
+        Email()(email)
+    except ValidationError:
+        return False
+    return True
 
 
 def normalize_password(password: str) -> str:

@@ -2,8 +2,6 @@
 
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
-from marshmallow import fields
-from marshmallow.exceptions import MarshmallowError
 from wtforms import EmailField, PasswordField, RadioField, StringField
 from wtforms.validators import Length, ValidationError
 
@@ -11,6 +9,7 @@ from vereda.accounts.service import (
     MAX_PASSWORD_LENGTH,
     MIN_PASSWORD_LENGTH,
     authenticate_user,
+    is_valid_email,
 )
 from vereda.console.i18n import LANGUAGE_NAMES
 from vereda.console.inputs import MAX_NAME_LENGTH, REQUIRED, build_choices, clean_text, limit_length
@@ -19,12 +18,8 @@ MAX_EMAIL_LENGTH = 254
 
 
 def check_email_syntax(_form: FlaskForm, field: EmailField) -> None:
-    """WTForms' own validator refuses private domains such as `.local`, which a team may use."""
-    try:
-        fields.Email().deserialize(field.data)
-    except MarshmallowError as error:
-        message = gettext("Enter an email address, such as name@example.org.")
-        raise ValidationError(message) from error
+    if not is_valid_email(field.data or ""):
+        raise ValidationError(gettext("Enter an email address, such as name@example.org."))
 
 
 def create_email_field() -> EmailField:
@@ -48,7 +43,7 @@ class SignInForm(FlaskForm):
     password = PasswordField(lazy_gettext("Password"), [REQUIRED])
 
     def add_credentials_error(self) -> None:
-        self.password.errors = [gettext("The email or password is not right.")]
+        self.password.errors = (gettext("The email or password is not right."),)
 
 
 class EmailForm(FlaskForm):

@@ -18,10 +18,14 @@ def get_researcher_options() -> dict[UUID, str]:
     return {member.user_id: member.user.display_name for member in members}
 
 
+def get_search_words() -> list[str]:
+    return normalize_for_search(request.args.get("search", "")[:MAX_SEARCH_LENGTH]).split()
+
+
 def select_requested(model: type[Item]) -> Select[Item]:
     """Select the visible items that match the query parameters `search` and `researcher`."""
     query = select_visible(model)
-    for word in normalize_for_search(request.args.get("search", "")[:MAX_SEARCH_LENGTH]).split():
+    for word in get_search_words():
         query = query.where(model.search_text.contains(word, autoescape=True))
     if author_id := request.args.get("researcher", type=UUID):
         query = query.where(model.author_id == author_id)

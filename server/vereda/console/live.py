@@ -6,10 +6,10 @@ Events carry no data. A page that gets one fetches itself again, through its acc
 from uuid import UUID
 
 from flask import Flask, current_app
-from flask_login import current_user
 from flask_socketio import SocketIO, join_room
 from socketio import RedisManager
 
+from vereda.console.access import get_user
 from vereda.database import db
 from vereda.projects.models import Membership
 from vereda.signals import item_received
@@ -33,19 +33,18 @@ def get_author_room(project_id: UUID, author_id: UUID) -> str:
 
 def join_project_room(auth: object = None) -> bool:
     """Accept the connection only for a member of the project that `auth` names."""
-    if not current_user.is_authenticated or not isinstance(auth, dict):
+    user = get_user()
+    if not user.is_authenticated or not isinstance(auth, dict):
         return False
     try:
         project_id = UUID(str(auth.get("projectId")))
     except ValueError:
         return False
-    membership = db.session.get(Membership, (project_id, current_user.id))
+    membership = db.session.get(Membership, (project_id, user.id))
     if membership is None:
         return False
     is_admin = membership.role == "admin"
-    join_room(
-        get_admin_room(project_id) if is_admin else get_author_room(project_id, current_user.id)
-    )
+    join_room(get_admin_room(project_id) if is_admin else get_author_room(project_id, user.id))
     return True
 
 

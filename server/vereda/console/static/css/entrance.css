@@ -10,8 +10,7 @@
   min-height: 15rem;
   margin-bottom: -20px;
   padding: clamp(32px, 8dvh, 96px) 28px 48px;
-  background: url('../images/sign-in.svg') right bottom / min(115%, 32rem)
-    no-repeat;
+  background: url('../images/sign-in.svg') right bottom / auto 115% no-repeat;
   color: #ffffff;
 }
 .entrance-brand {

@@ -66,3 +66,16 @@ progress::-moz-progress-bar {
   border-radius: 4px;
   background: var(--primary);
 }
+/* Stays above a link that covers its row, and extends its target to 48 pixels. */
+.tag-link {
+  position: relative;
+  z-index: 1;
+}
+.tag-link::after {
+  position: absolute;
+  inset: -11px 0;
+  content: '';
+}
+.tag-link:hover {
+  text-decoration: underline;
+}

@@ -1,8 +1,8 @@
 .shell {
   display: grid;
-  grid-template-columns: 15.75rem minmax(0, 1fr);
+  grid-template-columns: 16.5rem minmax(0, 1fr);
   min-height: 100dvh;
-  background: linear-gradient(var(--header) 0 0) left / 15.75rem no-repeat;
+  background: linear-gradient(var(--header) 0 0) left / 16.5rem no-repeat;
 }
 .page {
   display: flex;
@@ -25,12 +25,13 @@
 }
 .page-heading {
   display: grid;
-  flex: 1 1 16rem;
+  flex: 1 1 13rem;
   gap: 2px;
   min-width: 0;
 }
 .breadcrumb,
 .breadcrumb a {
+  overflow-wrap: anywhere;
   color: var(--muted);
 }
 .breadcrumb a:not(:hover) {
@@ -47,6 +48,7 @@
   margin-top: 6px;
 }
 .facts > * {
+  overflow-wrap: anywhere;
   display: inline-flex;
   gap: 4px;
   align-items: center;
@@ -121,5 +123,17 @@
   }
   .page h1 {
     font-size: 1.625rem;
+  }
+}
+@media (width < 30rem) {
+  .breadcrumb {
+    font-size: 0.875rem;
+  }
+  .page-header > .row:has(.button),
+  .page-header > .row > .button {
+    flex-grow: 1;
+  }
+  .page-header > .row > .button {
+    padding-inline: 12px;
   }
 }

@@ -110,6 +110,7 @@
   .sidebar .menu-toggle {
     display: inline-flex;
     min-width: 0;
+    max-width: 62vw;
     padding-inline: 8px;
   }
   .menu-toggle span {

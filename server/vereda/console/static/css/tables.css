@@ -20,6 +20,9 @@
   position: relative;
   border-top: 1px solid var(--border);
 }
+.table .date {
+  white-space: nowrap;
+}
 .table .number {
   font-variant-numeric: tabular-nums;
   text-align: end;
@@ -68,6 +71,7 @@
     border-top: 0;
   }
   .table.stacked td {
+    overflow-wrap: anywhere;
     padding: 0;
   }
   .table.stacked td:first-child {

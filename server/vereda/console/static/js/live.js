@@ -11,7 +11,8 @@ const listRegions = () => [...document.querySelectorAll('[data-live]')];
 const serverHtmlById = new Map(
   listRegions().map(region => [region.id, region.innerHTML]),
 );
-let refreshTimer = null;
+let isRefreshScheduled = false;
+let lastRefresh = Promise.resolve();
 
 const replaceRegion = (region, freshRegion) => {
   // A region that holds a player in use keeps it; the next reload shows the rest.
@@ -28,7 +29,8 @@ const replaceRegion = (region, freshRegion) => {
 };
 
 const refreshRegions = async () => {
-  refreshTimer = null;
+  await new Promise(resolve => setTimeout(resolve, REFRESH_DELAY_MS));
+  isRefreshScheduled = false;
   // Without a connection there is nothing to show; reconnecting refreshes again.
   const response = await fetch(window.location.href, {
     redirect: 'manual',
@@ -44,8 +46,12 @@ const refreshRegions = async () => {
   }
 };
 
+// Refreshes run one at a time, and a burst of arrivals shares one.
 const scheduleRefresh = () => {
-  refreshTimer ??= setTimeout(refreshRegions, REFRESH_DELAY_MS);
+  if (!isRefreshScheduled) {
+    isRefreshScheduled = true;
+    lastRefresh = lastRefresh.then(refreshRegions, refreshRegions);
+  }
 };
 
 const socket = io({ auth: { projectId } });

@@ -1,6 +1,7 @@
 .value-row {
   display: flex;
-  gap: 4px;
+  flex-wrap: wrap;
+  gap: 0 4px;
   align-items: center;
   scroll-margin-top: 7rem;
 }
@@ -25,6 +26,7 @@
 .history {
   display: grid;
   gap: 6px;
+  width: 100%;
   margin-top: 8px;
 }
 .history li {

@@ -11,7 +11,6 @@
           {% if row.is_question_deleted %}{{ ui.tag(_("Question since deleted"), "neutral") }}{% endif %}
         </p>
         {% if text %}<p class="user-text">{{ text }}</p>{% else %}<p class="muted"><em>{{ _("No answer") }}</em></p>{% endif %}
-        {% call(value) history(row.corrections) %}{{ format_answer(question, value) }}{% endcall %}
       </div>
       {% if row.answer %}{{ media.moment_link(row.answer, own_media.recordings) }}{% endif %}
       {% if is_admin() %}
@@ -19,6 +18,7 @@
            href="{{ url_for('corrections.correct_answer', interview_id=interview.id, question=question.id) }}"
            aria-label="{{ _('Correct: %(question)s', question=question.label | label) }}">{{ ui.icon("pencil-outline") }}</a>
       {% endif %}
+      {% call(value) history(row.corrections) %}{{ format_answer(question, value) }}{% endcall %}
     </li>
   {% endfor %}
 </ul>

@@ -24,7 +24,7 @@
               {% if interview.informant_code %}<p class="muted small">{{ form_titles[interview.form_id] }}</p>{% endif %}
             </td>
             <td>{{ interview.author.display_name }}</td>
-            <td>{{ interview.convert_to_phone_time(interview.started_at) | local_datetime }}</td>
+            <td class="date">{{ interview.convert_to_phone_time(interview.started_at) | local_datetime }}</td>
             <td>
               <div class="row">
                 <div class="facts">

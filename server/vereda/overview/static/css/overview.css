@@ -6,6 +6,10 @@ body:not(.live) .live-tag {
   grid-template-columns: repeat(4, minmax(0, 1fr));
   gap: 12px;
 }
+.totals .card {
+  display: grid;
+  align-content: space-between;
+}
 .total {
   font: 600 2rem/1.4 var(--font-serif);
 }

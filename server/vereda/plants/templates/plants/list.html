@@ -32,7 +32,7 @@
             </td>
             <td>{{ plant.interview.informant_code | truncate(30) if plant.interview }}</td>
             <td>{{ plant.author.display_name }}</td>
-            <td>{{ plant.convert_to_phone_time(plant.created_at) | local_date }}</td>
+            <td class="date">{{ plant.convert_to_phone_time(plant.created_at) | local_date }}</td>
             <td>
               <div class="row">
                 {% if summary.photos or summary.recordings %}<div class="facts">{{ media.counts(summary) }}</div>{% endif %}
