@@ -1,6 +1,8 @@
 const ALL_TESTS = '/__tests__/.*\\.test\\.js$';
 const REACT_NATIVE_TESTS = [
-  '/__tests__/(acceptance|Context|Controls|Hooks|Native|Navigation|Screens|Themes)/.*\\.test\\.js$',
+  '/__tests__/(Context|Controls|Hooks|Native|Navigation|Screens|Themes)/.*\\.test\\.js$',
+  // Checks 3, 6 and 8 render nothing, and 8 needs axios's Node adapter.
+  '/__tests__/acceptance/(?!check0[368]).*\\.test\\.js$',
   '/__tests__/App\\w*\\.test\\.js$',
   '/__tests__/.*\\.ui\\.test\\.js$',
 ];
