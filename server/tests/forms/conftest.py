@@ -1,9 +1,11 @@
 import pytest
 
+from tests.support.browser import build_project_path, create_browser
+
 
 @pytest.fixture
 def forms_url(project):
-    return f"/console/projects/{project.id}/forms"
+    return build_project_path(project, "forms")
 
 
 @pytest.fixture
@@ -12,7 +14,5 @@ def form_url(forms_url, form):
 
 
 @pytest.fixture
-def admin_client(client, admin):
-    with client.session_transaction() as session:
-        session["_user_id"] = admin.get_id()
-    return client
+def admin_client(app, admin):
+    return create_browser(app, admin)

@@ -76,9 +76,11 @@ def test_names_the_cause_when_a_file_is_unreadable(content, expected_message):
     [
         " " * workbook.MAX_UNCOMPRESSED_BYTES,
         '<row r="2000000000"><c><v>1</v></c></row>',
-        "".join(f'<row r="{n}"><c r="XFD{n}"/></row>' for n in range(1, 400)),
+        "".join(f'<row r="{n}"><c r="XFD{n}"/></row>' for n in range(1, 700)),
+        f"<row>{'<c/>' * workbook.MAX_XML_ELEMENT_COUNT}</row>",
+        f'<row><c t="str"><v>{"a" * workbook.MAX_CONTENT_SIZE}</v></c></row>',
     ],
-    ids=["uncompressed size", "row number", "cell count"],
+    ids=["uncompressed size", "row number", "cell count", "element count", "text length"],
 )
 def test_refuses_a_small_file_that_expands_past_a_limit(sheet_data):
     with pytest.raises(SpreadsheetError, match="too much data"):

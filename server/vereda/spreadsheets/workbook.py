@@ -5,7 +5,7 @@ from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from flask_babel import gettext
 from openpyxl import Workbook, load_workbook
@@ -16,7 +16,9 @@ MEBIBYTE = 1024 * 1024
 MAX_FILE_BYTES = 10 * MEBIBYTE
 MAX_UNCOMPRESSED_BYTES = 32 * MEBIBYTE
 MAX_ROW_NUMBER = 1_048_576
-MAX_CELL_COUNT = 5_000_000
+MAX_XML_ELEMENT_COUNT = 600_000
+# Each cell counts as one, plus the length of its text.
+MAX_CONTENT_SIZE = 10_000_000
 # Signature of both the .xls format and password-protected .xlsx files.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 
@@ -67,30 +69,43 @@ def read_file_content(stream: IO[bytes]) -> bytes:
 
 
 def validate_uncompressed_size(content: bytes) -> None:
-    """Declared sizes are reliable here, because `zipfile` never inflates a member past its own."""
     with ZipFile(BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
-            raise create_too_many_cells_error()
+            raise create_size_error()
+        # The time and memory that openpyxl needs grow with the number of elements.
+        parts = (read_member(archive, member) for member in archive.infolist())
+        if sum(part.count(b"<") - part.count(b"</") for part in parts) > MAX_XML_ELEMENT_COUNT:
+            raise create_size_error()
+
+
+def read_member(archive: ZipFile, member: ZipInfo) -> bytes:
+    """Inflate at most the declared size, so that an understated one fails its checksum."""
+    if member.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
+        raise ValueError(f"compress_type {member.compress_type} is not allowed in a workbook")
+    with archive.open(member) as file:
+        return file.read(member.file_size + 1)
 
 
 def read_sheets(workbook: Workbook) -> dict[str, list[Row]]:
     sheets: dict[str, list[Row]] = {}
-    cell_count = 0
+    content_size = 0
     for sheet in workbook.worksheets:
         # Some programs declare a wrong used range, which would truncate or pad the rows.
         sheet.reset_dimensions()
         rows = sheets[sheet.title] = []
         for number, values in enumerate(sheet.iter_rows(values_only=True), start=1):
-            cell_count += max(len(values), 1)
-            if number > MAX_ROW_NUMBER or cell_count > MAX_CELL_COUNT:
-                raise create_too_many_cells_error()
+            # Many cells can share one stored string, so the archive's size does not bound this.
+            texts = (value for value in values if isinstance(value, str))
+            content_size += max(len(values), 1) + sum(map(len, texts))
+            if number > MAX_ROW_NUMBER or content_size > MAX_CONTENT_SIZE:
+                raise create_size_error()
             cells = ["" if value is None else format_cell(value) for value in values]
             if any(cells):
                 rows.append(Row(number, cells))
     return sheets
 
 
-def create_too_many_cells_error() -> SpreadsheetError:
+def create_size_error() -> SpreadsheetError:
     return SpreadsheetError(
         gettext("The workbook holds too much data. Copy only the rows you need into a new one.")
     )

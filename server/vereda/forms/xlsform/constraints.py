@@ -13,6 +13,7 @@ from vereda.forms.xlsform.expressions import (
     Junction,
     Reference,
     UnsupportedExpressionError,
+    abbreviate_expression,
     parse_expression,
     parse_number,
 )
@@ -46,7 +47,7 @@ def apply_constraint(question: Question, record: Record, report: Report) -> None
     except UnsupportedExpressionError:
         reason = gettext(
             "The constraint “%(expression)s” could not be imported, so it is not checked.",
-            expression=text,
+            expression=abbreviate_expression(text),
         )
         report.add_change(record, reason)
         return

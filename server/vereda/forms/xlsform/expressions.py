@@ -11,6 +11,7 @@ from vereda.forms.definition import Match
 MAX_EXPRESSION_LENGTH = 5_000
 # Bounds the depth of the syntax tree, which is converted recursively.
 MAX_PARENTHESIS_COUNT = 150
+MAX_QUOTED_LENGTH = 300
 STRAIGHT_QUOTES = str.maketrans("‘’“”", "''\"\"")
 MIRRORED_OPERATORS = {"<": ">", ">": "<", "<=": ">=", ">=": "<=", "=": "=", "!=": "!="}
 
@@ -120,6 +121,12 @@ def parse_expression(text: str) -> Expression:
     except LarkError as error:
         raise UnsupportedExpressionError(f"cannot parse {text!r}") from error
     return ExpressionBuilder().transform(tree)
+
+
+def abbreviate_expression(text: str) -> str:
+    """Return `text` on one line and of bounded length, for quoting in the report."""
+    line = " ".join(text.split())
+    return line if len(line) <= MAX_QUOTED_LENGTH else f"{line[:MAX_QUOTED_LENGTH]}…"
 
 
 def parse_number(text: str) -> float:

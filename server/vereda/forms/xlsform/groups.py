@@ -1,11 +1,12 @@
 """Conversion of nested groups, repeats and notes to flat section headings."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 from flask_babel import gettext
 
 from vereda.forms.definition import LANGUAGES, MAX_TEXT_LENGTH, TextMap
 from vereda.forms.labels import get_label
+from vereda.forms.xlsform.relevance import Relevance
 from vereda.forms.xlsform.report import Report
 from vereda.forms.xlsform.tables import Record
 from vereda.spreadsheets.workbook import SpreadsheetError
@@ -19,37 +20,41 @@ class Group:
     record: Record
     label: TextMap
     is_repeat: bool
-    question_ids: set[str] = field(default_factory=set)
+    relevance: Relevance
+    has_questions: bool = False
 
 
 class GroupTracker:
     """Follows the open groups, and the notes that wait for a question to stand above."""
 
     def __init__(self, report: Report) -> None:
-        self.open_groups: list[Group] = []
+        self._open_groups: list[Group] = []
         self._report = report
         self._heading_groups: list[Group] = []
         self._notes: list[tuple[Record, TextMap]] = []
 
+    def get_relevance(self) -> Relevance:
+        return self._open_groups[-1].relevance if self._open_groups else Relevance()
+
     def open_group(self, group: Group) -> None:
-        if len(self.open_groups) == MAX_GROUP_DEPTH:
+        if len(self._open_groups) == MAX_GROUP_DEPTH:
             message = gettext(
                 "Row %(row)d is inside more than %(count)d groups. Check the end_group rows.",
                 row=group.record.row_number,
                 count=MAX_GROUP_DEPTH,
             )
             raise SpreadsheetError(message)
-        self.open_groups.append(group)
+        self._open_groups.append(group)
         if group.is_repeat:
             reason = gettext("Repeats are not supported, so its questions are asked once.")
             self._report.add_change(group.record, reason)
 
     def close_group(self, record: Record) -> None:
-        if not self.open_groups:
+        if not self._open_groups:
             message = gettext("Row %(row)d ends a group that never began.", row=record.row_number)
             raise SpreadsheetError(message)
-        group = self.open_groups.pop()
-        if not group.question_ids:
+        group = self._open_groups.pop()
+        if not group.has_questions:
             self._report.add_omission(group.record, gettext("It holds no imported question."))
         if group.is_repeat or group.record.has_condition:
             self._discard_notes_from(group.record.row_number)
@@ -68,12 +73,13 @@ class GroupTracker:
 
     def add_question(self, record: Record, question_id: str) -> TextMap | None:
         """Register a question in the open groups and return the heading to show above it."""
-        for group in self.open_groups:
-            group.question_ids.add(question_id)
-        if any(group.is_repeat for group in self.open_groups):
+        for group in self._open_groups:
+            group.has_questions = True
+            group.relevance.question_ids.add(question_id)
+        if any(group.is_repeat for group in self._open_groups):
             self._report.add_change(record, gettext("It is in a repeat, and is asked only once."))
         lines = [text for _, text in self._notes]
-        labelled_groups = [group for group in self.open_groups if group.label]
+        labelled_groups = [group for group in self._open_groups if group.label]
         if labelled_groups and labelled_groups != self._heading_groups:
             lines.insert(0, join_texts([group.label for group in labelled_groups], " › "))
         elif self._heading_groups and not labelled_groups and not lines:
@@ -84,8 +90,8 @@ class GroupTracker:
         return self._truncate_heading(record, join_texts(lines, "\n")) or None
 
     def finish_survey(self) -> None:
-        if self.open_groups:
-            row_number = self.open_groups[-1].record.row_number
+        if self._open_groups:
+            row_number = self._open_groups[-1].record.row_number
             raise SpreadsheetError(
                 gettext("The group that begins in row %(row)d never ends.", row=row_number)
             )

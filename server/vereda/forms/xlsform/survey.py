@@ -15,7 +15,7 @@ from vereda.forms.xlsform.columns import report_unused_cells, report_unused_colu
 from vereda.forms.xlsform.groups import Group, GroupTracker, join_texts
 from vereda.forms.xlsform.identifiers import IdAllocator
 from vereda.forms.xlsform.questions import convert_question
-from vereda.forms.xlsform.relevance import apply_relevance
+from vereda.forms.xlsform.relevance import Relevance, apply_relevance, extend_relevance
 from vereda.forms.xlsform.report import Report
 from vereda.forms.xlsform.row_types import RowType, get_omission_reason, parse_row_type
 from vereda.forms.xlsform.rules import Source, create_equality_rule
@@ -58,7 +58,8 @@ class SurveyConverter:
         elif keyword in ("begin_group", "begin_repeat"):
             report_unused_cells(record, keyword, self._report)
             label = self._labels.read_text_map(record)
-            self._groups.open_group(Group(record, label, is_repeat=keyword == "begin_repeat"))
+            is_repeat = keyword == "begin_repeat"
+            self._groups.open_group(Group(record, label, is_repeat, self._read_relevance(record)))
             if hint := self._hints.read_text_map(record):
                 self._groups.add_group_hint(record, hint)
         elif keyword == "note":
@@ -70,13 +71,16 @@ class SurveyConverter:
         else:
             self._convert_question_row(record, row_type)
 
+    def _read_relevance(self, record: Record) -> Relevance:
+        return extend_relevance(self._groups.get_relevance(), record, self._sources, self._report)
+
     def _convert_question_row(self, record: Record, row_type: RowType) -> None:
         question_id = self._ids.allocate_id(record, record.name)
         label = self._labels.read_label(record, question_id)
         source = convert_question(record, row_type, question_id, label, self._choices, self._report)
         question = source.question
         question["hint"] = self._hints.read_text_map(record) or None
-        apply_relevance(question, record, self._groups.open_groups, self._sources, self._report)
+        apply_relevance(question, self._read_relevance(record), record, self._report)
         report_unused_cells(record, row_type.keyword, self._report)
         self._append_question(record, question)
         # Answers typed in place of a list or a time cannot be compared with the original values.

@@ -89,7 +89,8 @@
   background: var(--accent);
 }
 .phone-note {
-  padding: 8px 12px;
+  padding: 6px 10px;
+  border-radius: 9px;
   background: var(--info-soft);
   color: var(--info);
 }

@@ -113,7 +113,7 @@
   max-height: 20rem;
   resize: vertical;
 }
-.text-fields.is-tall textarea {
+[data-part='consentFields'] textarea {
   min-height: 6rem;
 }
 @supports (field-sizing: content) {

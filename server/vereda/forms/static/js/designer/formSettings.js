@@ -15,7 +15,7 @@ import { showMissingLanguages } from './questionRow.js';
 import { listQuestionEntries } from './questionText.js';
 import { pageLanguage } from './settings.js';
 import { FORM_SETTINGS_ID } from './store.js';
-import { appendTextMapFields } from './textMapFields.js';
+import { appendTextMapFields, connectOptionalText } from './textMapFields.js';
 
 export const connectFormSettings = store => {
   const parts = collectParts(document.getElementById('form-settings'));
@@ -51,16 +51,26 @@ export const connectFormSettings = store => {
   appendTextMapFields(parts.titleFields, initialDefinition.title, {
     onChange: title => store.changeDefinition({ title }),
   });
-  appendTextMapFields(parts.consentFields, initialDefinition.consentText, {
-    isOptional: true,
-    onChange: consentText => store.changeDefinition({ consentText }),
-  });
+  connectOptionalText(
+    parts,
+    'consent',
+    initialDefinition.consentText,
+    consentText => store.changeDefinition({ consentText }),
+  );
   parts.informantQuestion.addEventListener('change', ({ target }) =>
     store.changeDefinition({ informantQuestionId: target.value || null }),
   );
   parts.toggle.addEventListener('click', () =>
     store.selectItem(parts.body.hidden ? FORM_SETTINGS_ID : null),
   );
-  store.addListener(renderSettings);
+  store.addListener((state, previousState) => {
+    renderSettings(state);
+    if (
+      state.selectedId === FORM_SETTINGS_ID &&
+      previousState.selectedId !== FORM_SETTINGS_ID
+    ) {
+      parts.titleFields.querySelector('textarea').focus();
+    }
+  });
   renderSettings(store.getState());
 };

@@ -34,14 +34,18 @@ export const connectPreview = store => {
 
   const renderQuestions = (questions, visibleIds, selectedId) => {
     const elements = [];
+    let visibleCount = 0;
     // A heading moves down to the first visible question of its section.
     let pendingSection = null;
     for (const question of questions) {
       const view = getView(question);
       pendingSection = question.section ?? pendingSection;
-      if (visibleIds.has(question.id)) {
+      const isVisible = visibleIds.has(question.id);
+      if (isVisible || question.id === selectedId) {
         setText(view.section, getLabel(pendingSection, language));
-        setText(view.number, String(elements.push(view.root)));
+        setText(view.number, isVisible ? String(++visibleCount) : '');
+        view.hiddenNote.hidden = isVisible;
+        elements.push(view.root);
         view.root.classList.toggle('is-selected', question.id === selectedId);
         pendingSection = null;
       }
@@ -75,8 +79,7 @@ export const connectPreview = store => {
         : '';
     setText(parts.consent, consentText);
     parts.questions.hidden = Boolean(consentText);
-    parts.hiddenNote.hidden =
-      !viewsById.has(selectedId) || visibleIds.has(selectedId);
+    parts.footer.hidden = Boolean(consentText);
   };
 
   const scrollToSelection = () => {

@@ -15,34 +15,7 @@ import {
   moveQuestion,
 } from './questionActions.js';
 import { createRangeEditor } from './rangeEditor.js';
-import { appendTextMapFields } from './textMapFields.js';
-
-/** Connects the hint or the section heading, which stays out of sight until it is added. */
-const connectOptionalText = (
-  store,
-  id,
-  key,
-  { fieldset, fields, addButton, removeButton },
-) => {
-  const renderFields = () => {
-    const textMap = store.getQuestion(id)[key];
-    fieldset.hidden = !textMap;
-    addButton.hidden = Boolean(textMap);
-    fields.replaceChildren();
-    appendTextMapFields(fields, textMap, {
-      isOptional: true,
-      onChange: value => store.changeQuestion(id, { [key]: value }),
-    });
-  };
-  const replaceText = textMap => {
-    store.changeQuestion(id, { [key]: textMap });
-    renderFields();
-    (textMap ? fields.querySelector('textarea') : addButton).focus();
-  };
-  addButton.addEventListener('click', () => replaceText({}));
-  removeButton.addEventListener('click', () => replaceText(null));
-  renderFields();
-};
+import { appendTextMapFields, connectOptionalText } from './textMapFields.js';
 
 const connectTypeMenu = (store, id, { type, typeSettings }) => {
   const renderTypeSettings = () => {
@@ -100,12 +73,9 @@ export const createQuestionEditor = (store, id) => {
     store.changeQuestion(id, { required: parts.required.checked }),
   );
   for (const key of ['hint', 'section']) {
-    connectOptionalText(store, id, key, {
-      fieldset: parts[key],
-      fields: parts[`${key}Fields`],
-      addButton: parts[`${key}Add`],
-      removeButton: parts[`${key}Remove`],
-    });
+    connectOptionalText(parts, key, store.getQuestion(id)[key], value =>
+      store.changeQuestion(id, { [key]: value }),
+    );
   }
   connectTypeMenu(store, id, parts);
   connectActions(store, id, parts);

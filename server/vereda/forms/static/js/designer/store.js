@@ -4,7 +4,7 @@
 import { canBeInformantCode, findBrokenCondition } from './definition.js';
 import { formatMessage } from './dom.js';
 import { operatorsByType } from './settings.js';
-import { showToast } from './toast.js';
+import { hideToast, showToast } from './toast.js';
 
 /** The value of `selectedId` while the form's own settings are open. No question has this id. */
 export const FORM_SETTINGS_ID = '';
@@ -26,6 +26,7 @@ export const createStore = initialState => {
     state.definition.questions.findIndex(item => item.id === id);
 
   const changeState = patch => {
+    hideToast();
     const previousState = state;
     state = { ...state, ...patch };
     listeners.forEach(listener => listener(state, previousState));

@@ -34,3 +34,25 @@ export const appendTextMapFields = (
   }
   markMissingTexts();
 };
+
+/** Connects the parts that the macro `optional_text` names after `key`, and the button `<key>Add`. */
+export const connectOptionalText = (parts, key, initialTextMap, onChange) => {
+  const fields = parts[`${key}Fields`];
+  const addButton = parts[`${key}Add`];
+  const renderFields = textMap => {
+    parts[key].hidden = !textMap;
+    addButton.hidden = Boolean(textMap);
+    fields.replaceChildren();
+    appendTextMapFields(fields, textMap, { onChange, isOptional: true });
+  };
+  addButton.addEventListener('click', () => {
+    renderFields({});
+    fields.querySelector('textarea').focus();
+  });
+  parts[`${key}Remove`].addEventListener('click', () => {
+    onChange(null);
+    renderFields(null);
+    addButton.focus();
+  });
+  renderFields(initialTextMap);
+};

@@ -12,3 +12,11 @@
 {% macro handle() -%}
   {{ icon_button("handle", _("Reorder: drag, or press the arrow keys"), "drag-vertical") }}
 {%- endmacro %}
+
+{% macro optional_text(part, heading, remove_label, description="") -%}
+  <div class="card-group" role="group" aria-label="{{ heading }}" data-part="{{ part }}">
+    <div class="group-header"><h3>{{ heading }}</h3>{{ icon_button(part ~ "Remove", remove_label, "close") }}</div>
+    {% if description %}<p class="field-hint">{{ description }}</p>{% endif %}
+    <div class="text-fields" data-part="{{ part }}Fields"></div>
+  </div>
+{%- endmacro %}

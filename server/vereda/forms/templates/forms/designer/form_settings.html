@@ -1,3 +1,4 @@
+{% import "forms/designer/controls.html" as controls %}
 <section class="designer-card" id="form-settings">
   <button class="card-summary settings-summary" type="button" data-part="toggle" aria-expanded="false" aria-controls="form-settings-body">
     {{ ui.icon("cog-outline") }}
@@ -17,11 +18,8 @@
       <select class="input" id="informant-question" data-part="informantQuestion" aria-describedby="informant-question-hint"></select>
       <p class="field-hint" id="informant-question-hint">{{ _("A text or number question. Its answer names the interview and tells informants apart.") }}</p>
     </div>
-    <fieldset class="card-group">
-      <legend>{{ _("Consent text") }}</legend>
-      <p class="field-hint">{{ _("Read aloud before anything is captured. The app then asks separately about audio, photos and location. Leave it empty to skip this step.") }}</p>
-      <div class="text-fields is-tall" data-part="consentFields"></div>
-    </fieldset>
+    {{ controls.optional_text("consent", _("Consent text"), _("Remove consent text"), _("Read aloud before anything is captured. The app then asks separately about audio, photos and location.")) }}
+    {{ controls.button("consentAdd", _("Add consent text"), "plus", "secondary") }}
   </div>
 </section>
 

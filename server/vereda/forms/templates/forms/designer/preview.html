@@ -11,12 +11,11 @@
       </div>
     </div>
     <progress class="phone-progress" data-part="progress" value="0" aria-hidden="true"></progress>
-    <p class="phone-note" data-part="hiddenNote" hidden>{{ _("The open question is hidden until its conditions are met.") }}</p>
     <div class="phone-screen" data-part="screen">
       <p class="phone-consent user-text" data-part="consent"></p>
       <div data-part="questions"></div>
     </div>
-    <div class="phone-footer" aria-hidden="true">
+    <div class="phone-footer" data-part="footer" aria-hidden="true">
       <span>{{ ui.icon("leaf") }}<span data-part="addPlant"></span></span>
       <span data-part="finish"></span>
     </div>
@@ -37,6 +36,7 @@
 <template id="preview-question-template">
   <div class="phone-question">
     <p class="phone-section user-text" data-part="section"></p>
+    <p class="phone-note" data-part="hiddenNote">{{ _("Hidden on the phone until its conditions are met.") }}</p>
     <p>
       <span class="muted" data-part="number"></span>
       <strong class="user-text" data-part="label"></strong>

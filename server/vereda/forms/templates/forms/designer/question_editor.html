@@ -1,12 +1,5 @@
 {% import "forms/designer/controls.html" as controls %}
 
-{% macro optional_text(part, legend, remove_label) %}
-  <div class="card-group" role="group" aria-label="{{ legend }}" data-part="{{ part }}">
-    <div class="group-header"><h3>{{ legend }}</h3>{{ controls.icon_button(part ~ "Remove", remove_label, "close") }}</div>
-    <div class="text-fields" data-part="{{ part }}Fields"></div>
-  </div>
-{% endmacro %}
-
 <template id="question-editor-template">
   <li class="question-editor">
     <section class="designer-card is-open" data-part="card">
@@ -23,8 +16,8 @@
       <div class="card-body">
         <div class="text-fields" role="group" aria-label="{{ _('Question text') }}" data-part="labelFields"></div>
         <div class="type-settings" data-part="typeSettings"></div>
-        {{ optional_text("hint", _("Hint under the question"), _("Remove hint")) }}
-        {{ optional_text("section", _("Section heading above the question"), _("Remove section heading")) }}
+        {{ controls.optional_text("hint", _("Hint under the question"), _("Remove hint")) }}
+        {{ controls.optional_text("section", _("Section heading above the question"), _("Remove section heading")) }}
         <div data-part="conditions"></div>
       </div>
       <div class="editor-footer">
