@@ -13,20 +13,32 @@ import {
   queryDatabase,
 } from '../../scripts/support/postgres';
 import { waitForHealth } from '../../scripts/support/waitForHealth';
+import { waitUntil } from './waitUntil';
 
 const runAdminStatement = sql => queryDatabase('postgres', sql);
 
 const dropDatabase = name =>
   runAdminStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
 
+const allowConnections = (name, isAllowed) =>
+  runAdminStatement(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);
+
+// PostgreSQL copies only a database that nobody is connected to.
 const copyDatabase = async (sourceName, targetName) => {
   await dropDatabase(targetName);
+  await allowConnections(sourceName, false);
   await runAdminStatement(
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${sourceName}'`,
   );
   await runAdminStatement(
     `CREATE DATABASE ${targetName} TEMPLATE ${sourceName}`,
   );
+  await allowConnections(sourceName, true);
+};
+
+const isMediaProcessed = async databaseName => {
+  const sql = 'SELECT id FROM media_files WHERE processed_at IS NULL';
+  return (await queryDatabase(databaseName, sql)).length === 0;
 };
 
 const copyDirectory = (source, target) => {
@@ -99,6 +111,7 @@ export const startRealServer = async ({ isEmpty, previewPort } = {}) => {
     /** The raw messages that the server has mailed, oldest first. */
     readOutbox: () => readOutbox(path.join(dataDirectory, 'outbox')),
     saveSnapshot: async () => {
+      await waitUntil(() => isMediaProcessed(databaseName));
       await copyDatabase(databaseName, snapshotName);
       copyDirectory(dataDirectory, snapshotDirectory);
     },

@@ -53,9 +53,20 @@ const emitAudio = durationS => {
   }
 };
 
+// Tabs share the device's storage, so only the newest one may run the app.
+const quitWhenAnotherTabOpens = () =>
+  navigator.locks
+    .request('device', { steal: true }, () => new Promise(() => {}))
+    .catch(() => {
+      quitApp();
+      container.innerHTML =
+        '<p id="preview-status">The preview is open in another tab. Reload to use it here.</p>';
+    });
+
 // What the device panel and the Chromium tests control.
 window.preview = { device, emitAudio, run, runHeadless, updateSettings };
 
 applyFontScale(readSettings().fontScale);
 connectDeviceSettings(device);
+quitWhenAnotherTabOpens();
 launchApp();

@@ -7,6 +7,19 @@ test.use({
     use({ ...launchOptions, args: ['--use-fake-device-for-media-stream'] }),
 });
 
+test('the app quits when the preview opens in another tab', async ({
+  context,
+  page,
+  phone,
+  previewUrl,
+}) => {
+  await phone.signIn();
+
+  await (await context.newPage()).goto(previewUrl);
+
+  await expect(page.getByText('open in another tab')).toBeVisible();
+});
+
 test.describe('in a wide window', () => {
   test.use({ viewport: DESKTOP_VIEWPORT });
 

@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 
 const { PROJECT_DIRECTORY } = require('../../scripts/support/paths');
@@ -12,6 +13,10 @@ const RUN_DIRECTORY = path.join(
   process.env.E2E_RUN_ID,
 );
 const BUNDLE_FILE = path.join(RUN_DIRECTORY, 'preview.js');
+
+if (process.env.E2E_RUN_ID === String(process.pid)) {
+  process.on('exit', () => fs.rmSync(BUNDLE_FILE, { force: true }));
+}
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };

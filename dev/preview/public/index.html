@@ -10,7 +10,7 @@
     <script type="module" src="/loadPreview.js"></script>
   </head>
   <body>
-    <div id="app"><p id="bundle-status">Bundling the app…</p></div>
+    <div id="app"><p id="preview-status">Bundling the app…</p></div>
     <div class="status-bar" aria-hidden="true"></div>
     <div class="home-indicator" aria-hidden="true"></div>
     <div class="lock-screen">Screen locked</div>

@@ -2,7 +2,7 @@ const PANEL_MIN_WIDTH = 800;
 
 const showBundleError = async bundleUrl => {
   const { message } = await (await fetch(bundleUrl)).json();
-  document.getElementById('bundle-status').textContent = message;
+  document.getElementById('preview-status').textContent = message;
 };
 
 const loadApp = async () => {

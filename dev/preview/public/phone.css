@@ -44,7 +44,7 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-#bundle-status {
+#preview-status {
   margin: auto;
   padding: 24px;
   color: #fff;
