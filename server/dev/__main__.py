@@ -46,8 +46,8 @@ def run_server(
     server = make_server(host, port, app, threaded=True)
     with start_worker(app.extensions["celery"], perform_ping_check=False, loglevel="WARNING"):
         process_pending_media.delay()
-        remove_expired_exports.delay()
-        resume_exports.delay()
+        remove_expired_exports()
+        resume_exports()
         click.echo(f"Server: http://localhost:{port}")
         server.serve_forever()
 
