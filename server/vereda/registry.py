@@ -9,6 +9,7 @@ from vereda.accounts.commands import accounts_commands
 from vereda.api.setup import init_api
 from vereda.console.setup import init_console
 from vereda.forms.commands import forms_commands
+from vereda.indices.commands import indices_commands
 
 # Modules that define tables or tasks, imported so that Alembic and Celery know them.
 MODULE_NAMES = [
@@ -32,6 +33,7 @@ MODULE_NAMES = [
 COMMAND_GROUPS: list[click.Group] = [
     accounts_commands,
     forms_commands,
+    indices_commands,
 ]
 
 

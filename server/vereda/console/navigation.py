@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from flask import request
-from flask_babel import LazyString, lazy_gettext
+from flask_babel import LazyString, lazy_gettext, lazy_pgettext
 
 from vereda.console.access import is_admin
 
@@ -44,6 +44,10 @@ NAVIGATION_ENTRIES = [
         "plants",
         is_admin_only=False,
     ),
+    NavigationEntry(
+        lazy_pgettext("plural", "Species"), "sprout-outline", "name_groups.list_groups", "species"
+    ),
+    NavigationEntry(lazy_gettext("Indices"), "chart-bar", "indices.show_indices", "indices"),
     NavigationEntry(
         lazy_gettext("Forms"), "clipboard-text-outline", "form_pages.list_forms", "forms"
     ),

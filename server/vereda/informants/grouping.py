@@ -37,6 +37,22 @@ class Informant:
     def id(self) -> UUID:
         return self.interviews[0].id
 
+    @property
+    def codes(self) -> list[str]:
+        """The first spelling of each distinct code."""
+        codes: dict[str, str] = {}
+        for interview in self.interviews:
+            codes.setdefault(normalize_code(interview.informant_code), interview.informant_code)
+        return [code for key, code in codes.items() if key]
+
+    @property
+    def author_names(self) -> list[str]:
+        return list(dict.fromkeys(interview.author_name for interview in self.interviews))
+
+    @property
+    def has_practice_interview(self) -> bool:
+        return any(interview.is_practice for interview in self.interviews)
+
 
 def normalize_code(code: str) -> str:
     return "".join(unicodedata.normalize("NFKC", code).casefold().split())

@@ -57,7 +57,9 @@ def show_interview(interview_id: UUID) -> str:
         interview_id,
         joinedload(Interview.author),
         joinedload(Interview.published_form).joinedload(FormVersion.form),
-        selectinload(Interview.plants).selectinload(PlantRecord.media_files),
+        selectinload(Interview.plants).options(
+            joinedload(PlantRecord.species), selectinload(PlantRecord.media_files)
+        ),
     )
     return render_template(
         "interviews/detail.html",

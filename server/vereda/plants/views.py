@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from flask import render_template
+from flask import render_template, request
 from sqlalchemy.orm import joinedload, selectinload
 
-from vereda.console.access import create_project_blueprint, get_visible_or_404
+from vereda.console.access import create_project_blueprint, get_project, get_visible_or_404
 from vereda.console.filters import get_researcher_options, select_requested
 from vereda.console.pagination import paginate_items
 from vereda.corrections.service import list_corrections_by_field
@@ -23,8 +23,14 @@ def list_plants() -> str:
     query = select_requested(PlantRecord).options(
         selectinload(PlantRecord.author),
         selectinload(PlantRecord.interview),
+        joinedload(PlantRecord.species),
         selectinload(PlantRecord.media_files).defer(MediaFile.peaks),
     )
+    if request.args.get("missing") == "interview":
+        query = query.where(PlantRecord.interview_id.is_(None))
+    elif request.args.get("missing") == "category":
+        category_ids = [category.id for category in get_project().active_use_categories]
+        query = query.where(~PlantRecord.use_category_ids.overlap(category_ids))
     return render_template(
         "plants/list.html",
         page=paginate_items(PlantRecord, query),

@@ -31,3 +31,8 @@ def increment_forms_version(project: Project) -> None:
     """Make phones download the project's forms and use categories again."""
     project.forms_version = Project.forms_version + 1
     db.session.flush()
+
+
+def lock_project(project: Project) -> None:
+    """Serialize changes to the project's lists until the commit. Phones can still send data."""
+    db.session.refresh(project, with_for_update={"key_share": True})

@@ -19,6 +19,19 @@
   color: var(--primary);
   font-family: var(--font-serif);
 }
+.plant-card {
+  position: relative;
+}
+.plant-card:hover {
+  border-color: var(--primary);
+}
+.plant-card:has(.row-link:active) {
+  background: var(--primary-soft);
+}
+.plant-uses {
+  max-width: 30%;
+  text-align: end;
+}
 .plant-name {
   font: 600 1.1875rem/1.35 var(--font-serif);
   overflow-wrap: anywhere;
@@ -27,6 +40,7 @@
   display: grid;
   gap: 6px;
   width: 100%;
+  overflow-wrap: anywhere;
   margin-top: 8px;
 }
 .history li {

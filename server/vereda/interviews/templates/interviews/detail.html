@@ -16,7 +16,10 @@
 {% endblock %}
 
 {% block subheading %}{{ received.capture_facts(interview, interview.started_at) }}{% endblock %}
-{% block actions %}<div id="media-status" data-live>{{ media.status_tag(all_media) }}</div>{% endblock %}
+{% block actions %}
+  {% if interview.is_practice %}{{ ui.tag(_("Practice"), "info") }}{% endif %}
+  <div id="media-status" data-live>{{ media.status_tag(all_media) }}</div>
+{% endblock %}
 
 {% block content %}
   <div class="players" id="recordings" data-live>
@@ -34,7 +37,10 @@
         {{ media.pending_list(all_media) }}
         {% include "interviews/consent.html" %}
       </div>
-      {% if is_admin() %}{% include "deletion/delete_interview.html" %}{% endif %}
+      {% if is_admin() %}
+        {% include "informants/interview_card.html" %}
+        {% include "deletion/delete_interview.html" %}
+      {% endif %}
     </div>
   </div>
   {{ media.photo_viewer() }}

@@ -41,6 +41,7 @@
     </section>
     <div class="stack loose">
       <div class="stack loose" id="attachments" data-live>
+        {% include "species/plant_card.html" %}
         {{ media.gallery(plant_media.photos, is_large=true) }}
         {{ media.pending_list(plant_media) }}
         {% if plant.interview %}

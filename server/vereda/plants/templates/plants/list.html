@@ -1,6 +1,7 @@
 {% extends "console/page.html" %}
 {% import "console/received.html" as received %}
 {% import "media/macros.html" as media %}
+{% from "species/macros.html" import plant_species %}
 
 {% block title %}{{ _("Plant records") }}{% endblock %}
 
@@ -11,11 +12,13 @@
 
 {% block content %}
   {% if page.items or request.args %}
-    {{ received.filters(_("Search names, notes and numbers"), researchers) }}
+    {% call received.filters(_("Search names, notes and numbers"), researchers) %}
+      {{ fields.filter_menu("missing", _("Missing data"), _("All records"), {"category": _("Without a use category"), "interview": _("Without an interview")}) }}
+    {% endcall %}
   {% endif %}
   <div class="stack" id="plants" data-live>
     {% if page.items %}
-      {% call ui.table(_("Plant records"), [_("Local name"), _("Informant"), _("Researcher"), _("Date"), _("Contents")]) %}
+      {% call ui.table(_("Plant records"), [_("Local name"), _("Species"), _("Informant"), _("Researcher"), _("Date"), _("Contents")]) %}
         {% for plant in page.items %}
           {% set summary = summarize_media(plant) %}
           <tr>
@@ -30,6 +33,7 @@
                 </div>
               </div>
             </td>
+            <td>{{ plant_species(plant) }}</td>
             <td>{{ plant.interview.informant_code | truncate(30) if plant.interview }}</td>
             <td>{{ plant.author.display_name }}</td>
             <td class="date">{{ plant.convert_to_phone_time(plant.created_at) | local_date }}</td>
