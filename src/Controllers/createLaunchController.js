@@ -75,7 +75,6 @@ export const createLaunchController = ({
     unsubscribe();
     setStatus('opening');
     if (!isDataLoaded) {
-      settings.applyDeviceLanguage();
       const status = await loadData().catch(() => 'failed');
       if (status !== 'ready') {
         await database.close();
@@ -94,8 +93,11 @@ export const createLaunchController = ({
 
   /** Also retries a failed launch, and follows `stop` when Android remounts the app. */
   const start = async () => {
-    await mutex.runExclusive(open);
-    const initialUrl = await services.links.getInitialUrl();
+    if (!isDataLoaded) {
+      settings.applyDeviceLanguage();
+    }
+    await mutex.runExclusive(open).catch(() => setStatus('failed'));
+    const initialUrl = await services.links.getInitialUrl().catch(() => null);
     if (isDataLoaded && initialUrl) {
       await session.handleLink(initialUrl);
     }

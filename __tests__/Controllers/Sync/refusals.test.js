@@ -73,6 +73,12 @@ describe('a refused answer', () => {
     expect(await listOutboxItems(phone)).toMatchObject([{ state: 'refused' }]);
   });
 
+  it('is no longer counted when it is discarded', async () => {
+    const { phone, answer } = await createPhoneWithRefusedAnswer();
+    await phone.controllers.outbox.discardAnswer(answer.id);
+    expect(await listOutboxItems(phone)).toMatchObject([{ answerCount: 2 }]);
+  });
+
   it('lets its interview leave after Discard and Retry', async () => {
     const { phone, id, answer } = await createPhoneWithRefusedAnswer();
     await phone.controllers.outbox.discardAnswer(answer.id);

@@ -80,11 +80,11 @@ export const createRealBackend = server => {
     readItem: async ({ type, id }) => {
       const [row] = await server.query(VALUES_SQL[type], [id]);
       const files = await server.query(
-        'SELECT original_key FROM media_files WHERE $1 IN (interview_id, plant_id)',
+        'SELECT id FROM media_files WHERE $1 IN (interview_id, plant_id)',
         [id],
       );
       const media = files.map(file =>
-        removeWavHeader(readObject(file.original_key)),
+        removeWavHeader(readObject(`media/${file.id}/original`)),
       );
       return row ? { values: row.values, media } : null;
     },

@@ -4,6 +4,7 @@ import {
   markAnswerPending,
   markAnswersPending,
 } from '../../Core/Database/answerRepository';
+import { decrementAnsweredCount } from '../../Core/Database/interviewRepository';
 import {
   deleteMediaFile,
   findMediaFile,
@@ -70,7 +71,7 @@ export const createOutboxController = ({
       const answer = await findAnswer(executor, answerId);
       if (answer?.syncState === 'refused') {
         const owner = { type: 'interview', id: answer.interviewId };
-        await updateAnswer(executor, answerId);
+        await updateAnswer(executor, answer);
         await refreshOwnerState(executor, owner);
         await jobQueue.queueJob(
           executor,
@@ -82,11 +83,17 @@ export const createOutboxController = ({
     });
 
   const retryAnswer = async answerId => {
-    await updateRefusedAnswer(answerId, markAnswerPending);
+    await updateRefusedAnswer(answerId, executor =>
+      markAnswerPending(executor, answerId),
+    );
     await sync.sendAll();
   };
 
-  const discardAnswer = answerId => updateRefusedAnswer(answerId, deleteAnswer);
+  const discardAnswer = answerId =>
+    updateRefusedAnswer(answerId, async (executor, answer) => {
+      await deleteAnswer(executor, answerId);
+      await decrementAnsweredCount(executor, answer.interviewId);
+    });
 
   const discardMediaFile = async mediaId => {
     await database.transaction(async executor => {

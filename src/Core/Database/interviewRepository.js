@@ -94,6 +94,12 @@ export const saveInterviewProgress = (executor, interviewId, progress) =>
     ],
   );
 
+export const decrementAnsweredCount = (executor, interviewId) =>
+  executor.execute(
+    'UPDATE interviews SET answeredCount = answeredCount - 1 WHERE id = ?',
+    [interviewId],
+  );
+
 export const saveLastQuestionId = (executor, interviewId, questionId) =>
   executor.execute('UPDATE interviews SET lastQuestionId = ? WHERE id = ?', [
     questionId,
