@@ -31,7 +31,7 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "REDIS_URL": None,
     "TRUSTED_PROXY_COUNT": 0,
     "CELERY": {},
-    # An imported file of 10 MiB plus its form. The phone API sets a lower limit per request.
+    # An imported file of 10 MiB plus its form. deploy/nginx.conf has the same limit.
     "MAX_CONTENT_LENGTH": 11 * MEBIBYTE,
     "MAX_FORM_MEMORY_SIZE": 2 * MEBIBYTE,
     "RATELIMIT_STORAGE_URI": "memory://",

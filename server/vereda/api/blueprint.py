@@ -56,5 +56,6 @@ def read_body() -> None:
     A slow upload then holds no database connection, and a refusal reaches the phone as a
     response and not as a connection reset.
     """
-    request.max_content_length = MAX_BODY_SIZE
-    request.get_data()
+    # The application's MAX_CONTENT_LENGTH bounds this read.
+    if len(request.get_data()) > MAX_BODY_SIZE:
+        raise ApiError("too_large", f"body exceeds the limit of {MAX_BODY_SIZE} bytes")
