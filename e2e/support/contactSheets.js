@@ -15,7 +15,7 @@ export const SCREENSHOT_DIRECTORY = path.join(
 
 const LIST_FILE = path.join(RUN_DIRECTORY, 'screenshots.txt');
 const SHEET_STYLE = `
-  body { display: grid; gap: 16px; width: max-content; margin: 0; padding: 16px;
+  body { display: grid; grid-auto-rows: max-content; gap: 16px; width: max-content; margin: 0; padding: 16px;
     background: #888; font: 15px sans-serif; }
   figure { margin: 0; max-height: 1300px; overflow: hidden; }
   img { display: block; width: 100%; margin-top: 4px; }`;
@@ -49,7 +49,7 @@ const writeSheets = async (page, directory, files) => {
     const columnCount = Math.min(layout.columnCount, figures.length);
     const sheetPath = `${directory}-${start / figuresPerSheet + 1}.png`;
     await page.setContent(
-      `<style>${SHEET_STYLE}</style>
+      `<!doctype html><style>${SHEET_STYLE}</style>
       <body style="grid-template-columns: repeat(${columnCount}, ${
         layout.columnWidth
       }px)">${figures.map(renderFigure).join('')}</body>`,
