@@ -1,11 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import {
   captureInterview,
+  createSignedInPhone,
   PROJECT,
   startInterview,
 } from '../support/fieldWork';
-import { press, renderSignedInApp } from '../support/renderApp';
+import { press, renderApp, renderSignedInApp } from '../support/renderApp';
 
 const openFormPicker = async () => {
   await press('New interview');
@@ -140,5 +147,38 @@ describe('the pickers', () => {
     await press('Start interview');
 
     expect(await screen.findByText(/That could not be done/)).toBeOnTheScreen();
+  });
+});
+
+describe('a long list of interviews', () => {
+  const renderDrafts = async draftCount => {
+    const phone = await createSignedInPhone();
+    for (let index = 0; index < draftCount; index++) {
+      await startInterview(phone, {
+        answers: { informant_code: `INF-${index}` },
+      });
+      await phone.controllers.interviewEditor.closeInterview();
+    }
+    await renderApp(phone);
+    await screen.findByRole('header', { name: 'Drafts' });
+  };
+
+  const getList = () => screen.UNSAFE_getByType(FlashList);
+  const countLoadedInterviews = () =>
+    getList().props.data.filter(row => row.item).length;
+
+  test('loads one page and shows the total', async () => {
+    await renderDrafts(70);
+
+    expect(countLoadedInterviews()).toBe(50);
+    expect(within(getList()).getByText('70')).toBeOnTheScreen();
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    await renderDrafts(70);
+
+    fireEvent(getList(), 'endReached');
+
+    await waitFor(() => expect(countLoadedInterviews()).toBe(70));
   });
 });

@@ -34,7 +34,7 @@ const Banner = ({
         <Icon name={icon ?? DEFAULT_ICONS[tone]} size={22} color={foreground} />
         <Text
           accessibilityRole="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="secondaryStrong"
           color={foreground}
           style={styles.message}

@@ -9,7 +9,7 @@ import BrandBackdrop from './BrandBackdrop';
 import Text from './Text';
 
 // The bright sprigs stay below the name and tagline, which keep their contrast.
-const ILLUSTRATION_HEIGHT = 120;
+const ILLUSTRATION_HEIGHT = 96;
 
 /** The name and illustration above a panel of `children`: Launch and Sign-in. */
 const BrandLayout = ({ children }) => {

@@ -26,7 +26,6 @@ const Button = ({
   disabled = false,
   isLoading = false,
   isSmall = false,
-  radius = RADIUS.control,
   accessibilityLabel = title,
   style,
 }) => {
@@ -39,7 +38,7 @@ const Button = ({
     <ElementsButton
       type={background ? 'solid' : 'clear'}
       color={background}
-      radius={radius}
+      radius={RADIUS.control}
       disabled={disabled}
       onPress={handlePress}
       accessibilityLabel={accessibilityLabel}

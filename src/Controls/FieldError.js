@@ -7,7 +7,7 @@ const FieldError = ({ message }) =>
   message ? (
     <Text
       accessibilityRole="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="secondary"
       color="danger"
       style={styles.message}

@@ -17,7 +17,7 @@ const usePagedQuery = (load, dependencies = []) => {
 
   // FlashList calls this again on every change of its data while at the end.
   const loadMore = () => {
-    if (query.data?.items?.length >= limit) {
+    if (query.data?.items.length >= limit) {
       setLimit(limit + PAGE_SIZE);
     }
   };

@@ -3,7 +3,13 @@ import 'dayjs/locale/es';
 import 'dayjs/locale/pt-br';
 
 const DATE_LOCALES = { en: 'en', es: 'es', pt: 'pt-br' };
-const NUMBER_LOCALES = { en: 'en', es: 'es-419', pt: 'pt-BR' };
+// Grouped digits such as "20.000" would suggest typing an ambiguous number.
+const NUMBER_OPTIONS = { maximumFractionDigits: 10, useGrouping: false };
+const NUMBER_FORMATS = {
+  en: new Intl.NumberFormat('en', NUMBER_OPTIONS),
+  es: new Intl.NumberFormat('es-419', NUMBER_OPTIONS),
+  pt: new Intl.NumberFormat('pt-BR', NUMBER_OPTIONS),
+};
 const BYTE_UNITS = [
   { symbol: 'GB', size: 1e9 },
   { symbol: 'MB', size: 1e6 },
@@ -34,17 +40,7 @@ export const formatServerUrl = serverUrl =>
   serverUrl.replace(/^https:\/\//, '');
 
 const createNumberFormatters = ({ t, language }) => {
-  let numberFormat;
-
-  const formatNumber = number => {
-    // Constructing a NumberFormat is slow on Hermes, and most rows need none.
-    numberFormat ??= new Intl.NumberFormat(NUMBER_LOCALES[language], {
-      maximumFractionDigits: 10,
-      // "20.000" would suggest typing a number that is ambiguous.
-      useGrouping: false,
-    });
-    return numberFormat.format(number);
-  };
+  const formatNumber = number => NUMBER_FORMATS[language].format(number);
 
   const formatInUnit = (bytes, unit) => {
     const amount = bytes / unit.size;

@@ -10,7 +10,7 @@ const LaunchProblem = ({ title, message, children }) => (
     <Text
       accessibilityRole="header"
       variant="heading"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={1.6}
     >
       {title}
     </Text>

@@ -12,6 +12,9 @@ import useControllers from '../../Hooks/useControllers';
 import ServerLink from './ServerLink';
 import ServerSheet from './ServerSheet';
 
+// In any other status a banner takes the room of the notes.
+const NOTE_STATUSES = ['idle', 'checking', 'downloading'];
+
 const SignInScreen = () => {
   const { t } = useTranslation();
   const { session } = useControllers();
@@ -42,12 +45,16 @@ const SignInScreen = () => {
           onPress={serverUrl ? () => session.signIn() : openServerSheet}
         />
         <View>
-          <Text variant="secondary" color="muted" isCentered>
-            {t('signIn.browserNote')}
-          </Text>
-          <Text variant="secondary" color="muted" isCentered>
-            {t('signIn.passwordNote')}
-          </Text>
+          {NOTE_STATUSES.includes(signInStatus) && (
+            <>
+              <Text variant="secondary" color="muted" isCentered>
+                {t('signIn.browserNote')}
+              </Text>
+              <Text variant="secondary" color="muted" isCentered>
+                {t('signIn.passwordNote')}
+              </Text>
+            </>
+          )}
           <ServerLink
             serverUrl={serverUrl}
             disabled={signInStatus === 'downloading'}

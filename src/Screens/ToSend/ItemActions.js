@@ -8,6 +8,18 @@ import ActionButtons from './ActionButtons';
 import { listJobs } from './outboxGroups';
 import useSendActions from './useSendActions';
 
+// No edit on the phone can mend these refusals.
+const UNCORRECTABLE_CODES = [
+  'access_revoked',
+  'deleted',
+  'form_not_found',
+  'id_conflict',
+  'not_found',
+];
+
+const canCorrectItem = ({ isAcknowledged, refusal }) =>
+  !isAcknowledged && !UNCORRECTABLE_CODES.includes(refusal.code);
+
 /** An item's own refusal with its ways forward, or Retry once a first attempt has been made. */
 const ItemActions = ({ item, onOpen, onDiscard }) => {
   const { t } = useTranslation();
@@ -27,7 +39,7 @@ const ItemActions = ({ item, onOpen, onDiscard }) => {
         <Banner tone="danger" message={getRefusalText(item.refusal)} />
         <ActionButtons
           actions={[
-            !item.isAcknowledged && {
+            canCorrectItem(item) && {
               title: t('toSend.correct'),
               onPress: onOpen,
             },

@@ -29,8 +29,8 @@ const describeItem = (item, size, t) => {
       ? t('toSend.status.recordReceived')
       : joinDetails(t('toSend.plantRecord'), item.informantCode, size);
   }
-  if (item.isAcknowledged && !item.job && !item.refusal) {
-    return item.state === 'refused'
+  if (item.isAcknowledged) {
+    return item.job || item.state === 'refused'
       ? t('toSend.status.interviewReceived')
       : t('toSend.status.answersReceived');
   }

@@ -24,7 +24,7 @@ const SendAllBar = ({ outbox: { items, countByState, remainingBytes } }) => {
         icon="tray-arrow-up"
         title={joinDetails(
           t('toSend.sendAll'),
-          remainingBytes > 0 && formatBytes(remainingBytes),
+          hasQueuedItems && remainingBytes > 0 && formatBytes(remainingBytes),
         )}
         disabled={!canCallApi || !hasQueuedItems}
         onPress={sendAll}

@@ -30,7 +30,7 @@ const SendingStatus = () => {
 };
 
 const styles = StyleSheet.create({
-  status: { marginTop: SPACING.md },
+  status: { marginTop: SPACING.md, marginBottom: SPACING.xs },
 });
 
 export default SendingStatus;
