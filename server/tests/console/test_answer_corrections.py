@@ -26,7 +26,8 @@ def correct(browser, project, interview):
         return browser.post(
             build_project_path(project, f"interviews/{interview.id}/correction"),
             query_string={"question": question_id, "language": language},
-            data={"value": value},
+            # As in a browser, the token keeps the body from being empty when no box is ticked.
+            data={"value": value, "csrf_token": "unchecked"},
             follow_redirects=True,
         )
 

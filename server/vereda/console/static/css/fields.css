@@ -134,7 +134,7 @@ select.input {
   gap: 8px;
 }
 .filters > select {
-  flex: 1 1 11rem;
+  flex: 1 1 14.5rem;
   width: auto;
 }
 .search {

@@ -18,6 +18,23 @@
   {% endcall %}
 {%- endmacro %}
 
+{# A live table of `page`, or the reason why it is empty. The caller renders one item's cells. #}
+{% macro results(page, label, headings, empty_title, empty_text) -%}
+  {% set render_cells = caller %}
+  <div class="stack" id="results" data-live>
+    {% if page.items %}
+      {% call ui.table(label, headings) %}
+        {% for item in page.items %}<tr>{{ render_cells(item) }}</tr>{% endfor %}
+      {% endcall %}
+      {{ ui.pagination(page.previous_url, page.next_url) }}
+    {% elif request.args %}
+      {{ no_match() }}
+    {% else %}
+      {{ ui.empty_state(empty_title, empty_text) }}
+    {% endif %}
+  </div>
+{%- endmacro %}
+
 {% macro capture_facts(item, captured_at) -%}
   <p class="facts">
     {{ ui.fact("account-outline", item.author.display_name, _("Researcher")) }}

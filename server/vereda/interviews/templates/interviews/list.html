@@ -11,37 +11,27 @@
       {{ fields.filter_menu("form", _("Form"), _("All forms"), form_titles) }}
     {% endcall %}
   {% endif %}
-  <div class="stack" id="interviews" data-live>
-    {% if page.items %}
-      {% call ui.table(_("Interviews"), [_("Informant"), _("Researcher"), _("Started"), _("Contents")]) %}
-        {% for interview in page.items %}
-          {% set summary = summarize_media(interview, *interview.plants) %}
-          <tr>
-            <td>
-              <a class="row-link" href="{{ url_for('.show_interview', interview_id=interview.id) }}">
-                {{- (interview.informant_code or form_titles[interview.form_id]) | truncate(80) -}}
-              </a>
-              {% if interview.informant_code %}<p class="muted small">{{ form_titles[interview.form_id] }}</p>{% endif %}
-            </td>
-            <td>{{ interview.author.display_name }}</td>
-            <td class="date">{{ interview.convert_to_phone_time(interview.started_at) | local_datetime }}</td>
-            <td>
-              <div class="row">
-                <div class="facts">
-                  {{ media.counts(summary) }}
-                  {% if interview.plants %}{{ ui.fact("leaf", interview.plants | length, _("Plant records")) }}{% endif %}
-                </div>
-                {{ media.pending_tag(summary) }}
-              </div>
-            </td>
-          </tr>
-        {% endfor %}
-      {% endcall %}
-      {{ ui.pagination(page.previous_url, page.next_url) }}
-    {% elif request.args %}
-      {{ received.no_match() }}
-    {% else %}
-      {{ ui.empty_state(_("No interviews yet"), _("An interview appears here as soon as a phone sends it.")) }}
-    {% endif %}
-  </div>
+  {% call(interview) received.results(
+    page, _("Interviews"), [_("Informant"), _("Researcher"), _("Started"), _("Contents")],
+    _("No interviews yet"), _("An interview appears here as soon as a phone sends it.")
+  ) %}
+    {% set summary = summarize_media(interview, *interview.plants) %}
+    <td>
+      <a class="row-link" href="{{ url_for('.show_interview', interview_id=interview.id) }}">
+        {{- (interview.informant_code or form_titles[interview.form_id]) | truncate(80) -}}
+      </a>
+      {% if interview.informant_code %}<p class="muted small">{{ form_titles[interview.form_id] }}</p>{% endif %}
+    </td>
+    <td>{{ interview.author.display_name }}</td>
+    <td class="date">{{ interview.convert_to_phone_time(interview.started_at) | local_datetime }}</td>
+    <td>
+      <div class="row">
+        <div class="facts">
+          {{ media.counts(summary) }}
+          {% if interview.plants %}{{ ui.fact("leaf", interview.plants | length, _("Plant records")) }}{% endif %}
+        </div>
+        {{ media.pending_tag(summary) }}
+      </div>
+    </td>
+  {% endcall %}
 {% endblock %}
