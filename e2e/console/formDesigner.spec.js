@@ -224,6 +224,18 @@ test('finds and edits a question in a form at the question limit', async ({
   });
 });
 
+test('turns the preview of a long form to the open question', async ({
+  designer,
+  server,
+}) => {
+  await saveLongDraft(server, PLAIN_FORM, 100);
+  await designer.open(PLAIN_FORM);
+
+  await designer.openQuestion('Plot 87');
+
+  await expect(designer.preview.getByText('Plot 87')).toBeInViewport();
+});
+
 test('refuses a question past the limit', async ({
   designer,
   page,

@@ -33,7 +33,7 @@
   font-size: 0.875rem;
 }
 .save-status:not([data-status='saved']) .icon {
-  visibility: hidden;
+  display: none;
 }
 .save-status[data-status='failed'] {
   color: var(--danger);
@@ -174,13 +174,18 @@
 }
 
 @container (width < 32rem) {
-  .question-row .card-summary {
+  .card-summary {
     display: grid;
     grid-template-columns: auto minmax(0, 1fr);
+  }
+  .question-row .card-summary {
     align-items: baseline;
     column-gap: 8px;
   }
-  .question-row .card-tags {
+  .card-tags:not(:has(> :not([hidden]))) {
+    display: none;
+  }
+  .card-tags {
     grid-column: 2;
     justify-content: flex-start;
     max-width: none;

@@ -85,6 +85,10 @@
   min-width: 13rem;
 }
 @media (width < 44rem) {
+  .page-header form {
+    display: grid;
+    flex: 1 1 auto;
+  }
   .form-card {
     display: grid;
     grid-template-columns: minmax(0, 1fr) auto;

@@ -61,8 +61,8 @@
   flex: 1;
   gap: 8px;
   padding-left: 4px;
-  background: var(--surface);
-  color: var(--text);
+  background: var(--on-header);
+  color: var(--header);
 }
 .phone-recorder > span {
   display: grid;
@@ -114,8 +114,6 @@
   flex-direction: column;
   gap: 6px;
   padding: 10px 12px;
-  contain-intrinsic-block-size: auto 90px;
-  content-visibility: auto;
 }
 .phone-question.is-selected {
   box-shadow: inset 3px 0 var(--accent);
@@ -160,7 +158,7 @@
   width: 15px;
   height: 15px;
 }
-.phone-show-all {
+.phone-link {
   width: 100%;
   min-height: 40px;
   border: 0;

@@ -31,7 +31,8 @@
     </div>
   </div>
 
-  <div class="designer" id="designer" data-pane="questions" data-revision="{{ form.draft_revision }}"
+  <p class="muted list-note" id="designer-loading">{{ _("Opening the form…") }}</p>
+  <div class="designer" id="designer" hidden data-pane="questions" data-revision="{{ form.draft_revision }}"
        data-save-url="{{ url_for('.save_draft', form_id=form.id) }}" data-csrf-token="{{ csrf_token() }}">
     <div class="segments designer-panes" id="designer-panes" role="radiogroup" aria-label="{{ _('View') }}">
       <label><input class="visually-hidden" type="radio" name="pane" value="questions" autocomplete="off" checked>{{ _("Questions") }}</label>

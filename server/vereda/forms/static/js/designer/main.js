@@ -14,6 +14,8 @@ connectQuestionList(store, collectParts(document.getElementById('questions')));
 connectDeletedQuestions(store);
 connectPreview(store);
 connectAutosave(designerElement, store);
+document.getElementById('designer-loading').remove();
+designerElement.hidden = false;
 
 // The publish review links to a problem with `?question=<id>`, or `?question=` for the settings.
 const linkedId = new URLSearchParams(window.location.search).get('question');

@@ -7,11 +7,36 @@ import { pageLanguage, previewTexts } from './settings.js';
 import { findVisibleQuestionIds, isAnswered } from './skipLogic.js';
 import { FORM_SETTINGS_ID } from './store.js';
 
+// Thousands of live controls would slow every keystroke in a long form.
+const PAGE_SIZE = 40;
+
+/** Lists the visible questions, and the selected one even if it is hidden (with no number). */
+const listRows = (questions, visibleIds, selectedId) => {
+  const rows = [];
+  let visibleCount = 0;
+  // A heading moves down to the first listed question of its section.
+  let section = null;
+  for (const question of questions) {
+    section = question.section ?? section;
+    const isVisible = visibleIds.has(question.id);
+    if (isVisible || question.id === selectedId) {
+      rows.push({
+        question,
+        section,
+        number: isVisible ? ++visibleCount : null,
+      });
+      section = null;
+    }
+  }
+  return rows;
+};
+
 export const connectPreview = store => {
   const parts = collectParts(document.getElementById('preview'));
   const answers = new Map();
   const viewsById = new Map();
   let language = pageLanguage;
+  let pageIndex = 0;
 
   const getView = question => {
     const { id } = question;
@@ -32,31 +57,32 @@ export const connectPreview = store => {
     return viewsById.get(id);
   };
 
-  const renderQuestions = (questions, visibleIds, selectedId) => {
-    const elements = [];
-    let visibleCount = 0;
-    // A heading moves down to the first visible question of its section.
-    let pendingSection = null;
-    for (const question of questions) {
+  const renderPage = (rows, selectedId) => {
+    const lastPageIndex = Math.max(Math.ceil(rows.length / PAGE_SIZE) - 1, 0);
+    pageIndex = Math.min(pageIndex, lastPageIndex);
+    const pageRows = rows.slice(pageIndex * PAGE_SIZE).slice(0, PAGE_SIZE);
+    const elements = pageRows.map(({ question, section, number }) => {
       const view = getView(question);
-      pendingSection = question.section ?? pendingSection;
-      const isVisible = visibleIds.has(question.id);
-      if (isVisible || question.id === selectedId) {
-        setText(view.section, getLabel(pendingSection, language));
-        setText(view.number, isVisible ? String(++visibleCount) : '');
-        view.hiddenNote.hidden = isVisible;
-        elements.push(view.root);
-        view.root.classList.toggle('is-selected', question.id === selectedId);
-        pendingSection = null;
-      }
-    }
+      setText(view.section, getLabel(section, language));
+      setText(view.number, String(number ?? ''));
+      view.hiddenNote.hidden = number !== null;
+      view.root.classList.toggle('is-selected', question.id === selectedId);
+      return view.root;
+    });
     syncChildren(parts.questions, elements);
+    parts.previousPage.hidden = pageIndex === 0;
+    parts.nextPage.hidden = pageIndex === lastPageIndex;
   };
 
-  const renderPreview = () => {
+  const renderPreview = ({ revealsSelection = false } = {}) => {
     const { definition, selectedId } = store.getState();
     const visibleIds = findVisibleQuestionIds(definition.questions, answers);
-    renderQuestions(definition.questions, visibleIds, selectedId);
+    const rows = listRows(definition.questions, visibleIds, selectedId);
+    const selectedIndex = rows.findIndex(row => row.question.id === selectedId);
+    if (revealsSelection && selectedIndex >= 0) {
+      pageIndex = Math.floor(selectedIndex / PAGE_SIZE);
+    }
+    renderPage(rows, selectedId);
 
     const texts = previewTexts[language];
     const answeredCount = [...visibleIds].filter(id =>
@@ -78,17 +104,19 @@ export const connectPreview = store => {
         ? getLabel(definition.consentText, language)
         : '';
     setText(parts.consent, consentText);
-    parts.questions.hidden = Boolean(consentText);
+    parts.page.hidden = Boolean(consentText);
     parts.footer.hidden = Boolean(consentText);
   };
 
-  const scrollToSelection = () => {
-    const element = parts.questions.querySelector('.is-selected');
-    if (element) {
-      parts.screen.scrollTop = element.offsetTop;
-    }
+  const changePage = offset => {
+    pageIndex += offset;
+    renderPreview();
+    parts.screen.scrollTop = 0;
+    parts.screen.focus();
   };
 
+  parts.previousPage.addEventListener('click', () => changePage(-1));
+  parts.nextPage.addEventListener('click', () => changePage(1));
   parts.languages.addEventListener('change', ({ target }) => {
     language = target.value;
     parts.screen.lang = language;
@@ -101,9 +129,11 @@ export const connectPreview = store => {
     renderPreview();
   });
   store.addListener((state, previousState) => {
-    renderPreview();
-    if (state.selectedId !== previousState.selectedId) {
-      scrollToSelection();
+    const revealsSelection = state.selectedId !== previousState.selectedId;
+    renderPreview({ revealsSelection });
+    if (revealsSelection) {
+      parts.screen.scrollTop =
+        parts.questions.querySelector('.is-selected')?.offsetTop ?? 0;
     }
   });
   renderPreview();

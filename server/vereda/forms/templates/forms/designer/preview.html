@@ -11,9 +11,13 @@
       </div>
     </div>
     <progress class="phone-progress" data-part="progress" value="0" aria-hidden="true"></progress>
-    <div class="phone-screen" data-part="screen">
+    <div class="phone-screen" data-part="screen" tabindex="-1">
       <p class="phone-consent user-text" data-part="consent"></p>
-      <div data-part="questions"></div>
+      <div data-part="page">
+        <button class="phone-link" type="button" data-part="previousPage">{{ _("Earlier questions") }}</button>
+        <div data-part="questions"></div>
+        <button class="phone-link" type="button" data-part="nextPage">{{ _("More questions") }}</button>
+      </div>
     </div>
     <div class="phone-footer" data-part="footer" aria-hidden="true">
       <span>{{ ui.icon("leaf") }}<span data-part="addPlant"></span></span>
@@ -50,7 +54,7 @@
 <template id="preview-choices-template">
   <div role="group">
     <div class="phone-choices" data-part="list"></div>
-    <button class="phone-show-all" type="button" data-part="showAll"></button>
+    <button class="phone-link" type="button" data-part="showAll"></button>
   </div>
 </template>
 <template id="preview-choice-template">
