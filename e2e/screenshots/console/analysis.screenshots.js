@@ -38,8 +38,8 @@ test('linking', async ({ capture, page, server }) => {
   await capture('to-link');
   await clickAndLoad(page, page.locator('.suggestion').first());
   await capture('just-linked');
-  await page.locator('.picker input').first().fill('Satureja macrostema');
-  await submitForm(page, page.locator('.picker input').first());
+  await page.locator('.picker .input').first().fill('Satureja macrostema');
+  await submitForm(page, page.locator('.picker .input').first());
   await capture('link-new-species');
 
   await page.goto(buildProjectUrl(server, 'species?show=linked'));

@@ -9,7 +9,7 @@ from flask.cli import AppGroup
 from flask_babel import force_locale
 
 from vereda.indices.tables import RESULT_TABLES, build_export_table
-from vereda.indices.use_table import read_use_table
+from vereda.indices.use_table_reader import read_use_table
 from vereda.spreadsheets.csv_writer import convert_value
 from vereda.spreadsheets.workbook import SpreadsheetError
 
@@ -33,11 +33,13 @@ def compute_indices(file: IO[bytes], table_name: str) -> None:
     """
     try:
         with force_locale("en"):
-            study = read_use_table(file)
+            imported = read_use_table(file)
     except SpreadsheetError as error:
         raise click.ClickException(str(error)) from error
+    for name in imported.ignored_columns:
+        click.echo(f"Ignored the column {name!r}, which holds only text.", err=True)
     result_table = RESULT_TABLES[table_name]
-    table = build_export_table(result_table, result_table.compute_rows(study))
+    table = build_export_table(result_table, result_table.compute_rows(imported.study))
 
     output = StringIO()
     writer = csv.writer(output, lineterminator="\n")

@@ -46,7 +46,7 @@ INDEX_DEFINITIONS = {
     "UV": IndexDefinition(
         lazy_gettext("Use value"),
         lazy_gettext("UR / N. Uses are counted by category, so UV equals CI."),
-        "Phillips & Gentry 1993; Rossato et al. 1999",
+        f"Phillips & Gentry 1993; {TARDIO}",
     ),
     "RI": IndexDefinition(
         lazy_gettext("Relative importance"), "(FC / max FC + NU / max NU) / 2", TARDIO
@@ -75,7 +75,7 @@ INDEX_DEFINITIONS = {
     "ICF": IndexDefinition(
         lazy_gettext("Informant consensus factor"),
         lazy_gettext("(Nur − Nt) / (Nur − 1). Undefined with fewer than two use reports."),
-        f"{TROTTER}; Heinrich et al. 1998",
+        TROTTER,
     ),
 }
 

@@ -3,7 +3,7 @@
 from dataclasses import asdict
 
 from flask import render_template
-from flask_babel import gettext
+from flask_babel import gettext, pgettext
 from werkzeug import Response
 
 from vereda.console.access import create_project_blueprint
@@ -88,7 +88,7 @@ def build_method_table(project_study: ProjectStudy) -> Table:
         ["NC", gettext("Use categories"), len(study.categories)],
         ["forms", gettext("Forms"), "; ".join(titles)],
         *(
-            [name, gettext("Left out"), count]
+            [name, pgettext("indices", "Left out"), count]
             for name, count in asdict(project_study.omissions).items()
         ),
         *(

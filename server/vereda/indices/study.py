@@ -1,7 +1,7 @@
 """Builds a project's study from its interviews and plant records."""
 
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import astuple, dataclass
 from uuid import UUID
 
 from sqlalchemy import select
@@ -26,6 +26,10 @@ class Omissions:
     without_interview_count: int = 0
     unlinked_count: int = 0
     uncategorized_count: int = 0
+
+    @property
+    def total_count(self) -> int:
+        return sum(astuple(self))
 
 
 @dataclass(frozen=True)

@@ -25,7 +25,8 @@ HEADER_NAMES = {
     ),
     "family": ("family", "familia", "botanicalfamily", "familiabotanica", "familyname"),
 }
-EMPTY_MARKERS = {"-", "–", "—", "?", "na", "n/a", "#n/a", "null"}
+# Like a text without letters, these are not names.
+NON_NAMES = {"na", "n/a", "#n/a", "null", "total"}
 
 
 @dataclass(frozen=True)
@@ -94,4 +95,5 @@ def clean_cell(row: Row, index: int) -> str:
                 count=MAX_NAME_LENGTH,
             )
         )
-    return "" if text.casefold() in EMPTY_MARKERS else text
+    is_name = any(map(str.isalpha, text)) and text.casefold() not in NON_NAMES
+    return text if is_name else ""

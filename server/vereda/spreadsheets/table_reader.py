@@ -7,7 +7,7 @@ from io import BytesIO, StringIO
 from itertools import islice
 from typing import IO
 
-from charset_normalizer import from_bytes
+from bs4.dammit import UnicodeDammit
 from flask_babel import gettext
 
 from vereda.spreadsheets.cells import format_cell
@@ -22,7 +22,8 @@ from vereda.text import normalize_for_search
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 DELIMITERS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# Tried in order for a file without a byte order mark. Excel for Windows saves the second.
+ENCODINGS = ["utf-8", "windows-1252"]
 MAX_HEADER_SEARCH_ROW_COUNT = 50
 
 # Returns 0 for a row that cannot be the header, and more the likelier it is.
@@ -62,10 +63,7 @@ def read_workbook_table(content: bytes, score_header: HeaderScorer) -> ImportedT
 
 
 def read_csv_table(content: bytes, score_header: HeaderScorer) -> ImportedTable | None:
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None:
-        raise SpreadsheetError(gettext("This file is not CSV text. Save it as CSV UTF-8 or .xlsx."))
-    text = str(match)
+    text = UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup or ""
     scores = {
         delimiter: find_best_score(parse_rows(text, delimiter, is_strict=False), score_header)
         for delimiter in DELIMITERS

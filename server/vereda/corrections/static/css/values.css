@@ -28,9 +28,8 @@
 .plant-card:has(.row-link:active) {
   background: var(--primary-soft);
 }
-.plant-uses {
-  max-width: 30%;
-  text-align: end;
+.plant-card .tag {
+  margin-block: 2px;
 }
 .plant-name {
   font: 600 1.1875rem/1.35 var(--font-serif);

@@ -15,6 +15,8 @@
 .bar-chart svg {
   width: 100%;
   height: 18px;
+  border-radius: 4px;
+  background: var(--background);
   fill: var(--primary);
 }
 .bar-chart span {
@@ -30,8 +32,9 @@
 .chips a {
   display: grid;
   place-items: center;
+  min-width: var(--target);
   min-height: var(--target);
-  padding-inline: 16px;
+  padding-inline: 12px;
   border-radius: 24px;
   color: var(--muted);
   font-size: 0.875rem;
@@ -50,11 +53,18 @@
 }
 .heat-map thead th {
   width: 8rem;
-  padding: 0 2px 4px;
+  padding: 0 4px 4px;
   color: var(--muted);
   font-size: 0.8125rem;
   line-height: 1.25;
   vertical-align: bottom;
+}
+.heat-map.dense thead span {
+  display: inline-block;
+  max-height: 8rem;
+  text-align: start;
+  rotate: 180deg;
+  writing-mode: vertical-rl;
 }
 .heat-map tr > :first-child {
   position: sticky;

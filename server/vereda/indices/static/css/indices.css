@@ -122,6 +122,9 @@
     font-size: 0.875rem;
   }
   .result-table :is(th, td) {
-    padding-inline: 10px;
+    padding-inline: 8px;
+  }
+  .result-table thead th:not(.number) {
+    white-space: normal;
   }
 }

@@ -1,5 +1,5 @@
 <section class="card stack">
-  {% call parts.panel_header(get_index_definition(chart_column).name ~ " (" ~ chart_column ~ ")", _("Sort the table by another index to rank by it.")) %}
+  {% call parts.panel_header(get_index_definition(chart_column).name ~ " (" ~ chart_column ~ ")", get_index_definition(chart_column).formula) %}
     {{ parts.download_link(_("the chart"), "SVG", build_indices_url("index_downloads.download_bar_chart")) }}
   {% endcall %}
   <ol class="bar-chart">
@@ -11,5 +11,13 @@
       </li>
     {% endfor %}
   </ol>
-  {{ parts.limit_links(chart_limits, chart_limit_name, study.species | length) }}
+  <div class="row spread">
+    <nav class="chips" aria-label="{{ _('Rank by') }}">
+      {% for column in table.columns if column not in text_column_names %}
+        <a href="{{ build_indices_url(sort=column, order=none, _anchor='results') }}" title="{{ get_index_definition(column).name }}"
+           {% if column == chart_column %}aria-current="true"{% endif %}>{{ column }}</a>
+      {% endfor %}
+    </nav>
+    {{ parts.limit_links(chart_limits, chart_limit_name, study.species | length) }}
+  </div>
 </section>

@@ -4,9 +4,9 @@
     {{ parts.table_downloads(_("the heat map"), "index_downloads.download_heat_map_table") }}
   {% endcall %}
   <div class="scroll-area" role="region" aria-label="{{ _('Use reports by species and category') }}" tabindex="0">
-    <table class="heat-map">
+    <table class="heat-map {{ 'dense' if heat_map.categories | length > 8 }}">
       <thead>
-        <tr><td></td>{% for category in heat_map.categories %}<th scope="col">{{ category }}</th>{% endfor %}</tr>
+        <tr><td></td>{% for category in heat_map.categories %}<th scope="col"><span>{{ category }}</span></th>{% endfor %}</tr>
       </thead>
       <tbody>
         {% for species, counts in heat_map.counts.items() %}

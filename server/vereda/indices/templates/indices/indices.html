@@ -12,7 +12,7 @@
 {% block actions %}{% if form_titles | length > 1 %}{% include "indices/form_menu.html" %}{% endif %}{% endblock %}
 
 {% block tab_content %}
-  {% include "indices/summary.html" %}
+  {% if project_study.interview_count or project_study.omissions.total_count %}{% include "indices/summary.html" %}{% endif %}
   {% if study.reports %}
     <nav class="segments" id="results" aria-label="{{ _('Results') }}">
       {% for name, label in {"species": _("By species"), "fidelity": _("By species and category"), "consensus": _("By category")}.items() %}

@@ -28,7 +28,7 @@
   <div class="omissions small">
     <span class="muted">{{ ngettext("From %(num)d interview.", "From %(num)d interviews.", project_study.interview_count) }}</span>
     {% if omission_items | trim %}
-      <strong>{{ _("Left out") }}:</strong>
+      <strong>{{ pgettext("indices", "Left out") }}:</strong>
       <ul class="omission-list">{{ omission_items }}</ul>
     {% else %}
       <span class="muted">{{ _("Nothing was left out.") }}</span>

@@ -9,7 +9,7 @@
     {% if conflicts %}{% include "informants/conflicts.html" %}{% endif %}
     <p class="muted">{{ _("One researcher’s interviews with the same code are one informant, whatever the capitals or spaces. Open an informant to merge or split.") }}</p>
     <form class="filters" role="search">
-      {{ fields.search(_("Search codes and researchers")) }}{{ ui.button(_("Search"), "secondary") }}
+      {{ fields.search(_("Search codes and researchers")) }}
     </form>
     {% if page.items %}
       {% call ui.table(_("Informants"), [_("Informant"), _("Researcher"), _("Interviews"), _("First interview")]) %}

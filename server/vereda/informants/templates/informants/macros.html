@@ -7,7 +7,7 @@
 {% macro facts(informant) -%}
   {{ informant.author_names | join(", ") }} ·
   {{ ngettext("%(num)d interview", "%(num)d interviews", informant.interviews | length) }} ·
-  {{ informant.interviews[0].local_start_time | local_date }}
+  {{ informant.interviews[0].local_start_time | local_date | replace(" ", "\u00a0") }}
 {%- endmacro %}
 
 {% macro practice_button(interview, variant, origin=none) -%}

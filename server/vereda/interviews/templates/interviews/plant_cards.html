@@ -13,8 +13,8 @@
             </a>
           </h3>
           {{ plant_species(plant) }}
+          <p class="muted small">{{ plant | use_categories }}</p>
         </div>
-        <p class="muted small plant-uses">{{ plant | use_categories }}</p>
       </div>
     {% endfor %}
   </section>

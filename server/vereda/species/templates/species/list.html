@@ -4,7 +4,7 @@
 {% block tab_content %}
   {% if species_count %}
     <form class="filters" role="search">
-      {{ fields.search(ngettext("Search %(num)d species", "Search %(num)d species", species_count)) }}{{ ui.button(_("Search"), "secondary") }}
+      {{ fields.search(ngettext("Search %(num)d species", "Search %(num)d species", species_count)) }}
     </form>
     {% if page.items %}
       {% call ui.table(_("Species list"), [_("Scientific name"), _("Author"), _("Family"), _("Plant records")]) %}
