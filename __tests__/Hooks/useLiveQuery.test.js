@@ -65,3 +65,14 @@ test('a write causes no query after unmounting', async () => {
 
   expect(load).toHaveBeenCalledTimes(1);
 });
+
+test('an equal result keeps the identity of the data', async () => {
+  const { result, load, changes } = await renderQuery();
+  load.mockImplementation(async () => [{ id: 'a' }]);
+  await act(async () => changes.emit());
+  const { data } = result.current;
+
+  await act(async () => changes.emit());
+
+  expect(result.current.data).toBe(data);
+});

@@ -58,7 +58,7 @@ const BrandBackdrop = () => {
 };
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: -100, right: 0, bottom: 0, left: 0 },
+  layer: { position: 'absolute', top: -80, right: 0, bottom: 0, left: 0 },
 });
 
 export default BrandBackdrop;

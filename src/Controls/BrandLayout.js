@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { displayName } from '../../app.json';
 import useStyles from '../Hooks/useStyles';
+import useTheme from '../Hooks/useTheme';
 import { RADIUS, SIZES, SPACING } from '../Themes/metrics';
 import BrandBackdrop from './BrandBackdrop';
 import Text from './Text';
@@ -15,6 +16,7 @@ const ILLUSTRATION_HEIGHT = 96;
 const BrandLayout = ({ children }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { isDark } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
 
   return (
@@ -51,7 +53,13 @@ const BrandLayout = ({ children }) => {
           <BrandBackdrop />
         </View>
         {children && (
-          <View style={[styles.panel, { paddingBottom: bottom + SPACING.sm }]}>
+          <View
+            style={[
+              styles.panel,
+              isDark && styles.darkPanel,
+              { paddingBottom: bottom + SPACING.sm },
+            ]}
+          >
             {children}
           </View>
         )}
@@ -88,6 +96,8 @@ const createStyles = palette =>
       borderTopRightRadius: RADIUS.sheet,
       backgroundColor: palette.surface,
     },
+    // The dark palette's surface is too close to its header to show an edge.
+    darkPanel: { backgroundColor: palette.background },
   });
 
 export default BrandLayout;

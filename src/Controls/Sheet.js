@@ -75,7 +75,11 @@ const Sheet = ({
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, !isScrollable && styles.dividedFooter]}>
+          {footer}
+        </View>
+      )}
     </ActionSheet>
   );
 };
@@ -105,8 +109,13 @@ const createStyles = palette =>
     footer: {
       gap: SPACING.xs,
       paddingHorizontal: SPACING.lg,
-      paddingTop: SPACING.xs,
+      paddingTop: SPACING.sm,
       paddingBottom: SPACING.md,
+    },
+    dividedFooter: {
+      paddingTop: SPACING.md,
+      borderTopWidth: 1,
+      borderTopColor: palette.border,
     },
   });
 

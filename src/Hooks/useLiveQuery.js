@@ -1,4 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 
 import useControllers from './useControllers';
@@ -24,7 +25,10 @@ const useLiveQuery = (load, dependencies = []) => {
     const loadResult = async () => {
       try {
         const data = await load(controllers);
-        return () => ({ data, error: null });
+        const nextResult = { data, error: null };
+        // Most writes concern other rows; an equal result must not render again.
+        return previous =>
+          isEqual(previous, nextResult) ? previous : nextResult;
       } catch (error) {
         return previous => ({ data: previous.data, error });
       }
