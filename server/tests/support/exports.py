@@ -26,7 +26,7 @@ def queue_export(project, kind="archive", **columns):
 def build_export(project, kind="archive", **columns):
     export = queue_export(project, kind, **columns)
     run_export(str(export.id))
-    db.session.refresh(export)
+    db.session.commit()
     return export
 
 

@@ -3,6 +3,7 @@
 import logging
 from contextlib import suppress
 from io import BufferedWriter
+from typing import IO
 from uuid import UUID
 
 from flask_babel import force_locale
@@ -89,7 +90,7 @@ def store_file(attempt: Attempt) -> int:
     return writer.size
 
 
-def write_content(attempt: Attempt, output: BufferedWriter) -> None:
+def write_content(attempt: Attempt, output: IO[bytes]) -> None:
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     export = db.session.get(Export, attempt.export_id)
     if export is None:

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
-from typing import Any
+from typing import TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, Select, and_, func, select
@@ -14,6 +14,7 @@ from vereda.interviews.models import Interview
 from vereda.media.models import MediaFile
 from vereda.plants.models import PlantRecord
 
+Columns = TypeVarTuple("Columns")
 ReceivedModel = type[Interview | PlantRecord | MediaFile]
 
 BATCH_SIZE = 200
@@ -61,7 +62,7 @@ class Source:
     # Takes an amount of work, where one interview or plant record is 1.
     advance_progress: Callable[[float], None]
 
-    def stream_rows(self, query: Select[*tuple[Any, ...]], work: float = 0) -> Iterator[Row[Any]]:
+    def stream_rows(self, query: Select[*Columns], work: float = 0) -> Iterator[Row[*Columns]]:
         """Yield from a server-side cursor, counting `work` for each row."""
         with db.session.execute(query.execution_options(yield_per=BATCH_SIZE)) as result:
             for row in result:

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from flask import abort, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext
+from flask_babel import gettext, ngettext
 
 from vereda.console.access import create_project_blueprint, get_project, get_user
 from vereda.database import db
@@ -28,7 +28,7 @@ def show_exports() -> str:
     scope = queries.get_visitor_scope()
     interview_counts = queries.count_interviews_by_form()
     form_choices = {
-        str(form_id): f"{title} ({interview_counts[form_id]})"
+        str(form_id): describe_form(title, interview_counts[form_id])
         for form_id, title in queries.load_form_titles().items()
         if form_id in interview_counts
     }
@@ -92,6 +92,11 @@ def delete_export(export_id: UUID) -> ResponseReturnValue:
     db.session.commit()
     enqueue_task(delete_pending_objects)
     return redirect_to_list()
+
+
+def describe_form(title: str, interview_count: int) -> str:
+    count_text = ngettext("%(num)d interview", "%(num)d interviews", interview_count)
+    return f"{title} · {count_text}"
 
 
 def build_file_name(export: Export) -> str:

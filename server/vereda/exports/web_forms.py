@@ -22,7 +22,7 @@ class ExportForm(FlaskForm):
     kind = SelectField(choices=build_choices({name: name for name in EXPORT_KINDS}))
     form_id = SelectField(lazy_gettext("Form"), validate_choice=False)
     label_language = SelectField(
-        lazy_gettext("Language of questions and options"),
+        lazy_gettext("Language of labels"),
         choices=build_choices(LANGUAGE_NAMES),
         default=get_language,
     )

@@ -72,6 +72,10 @@
   #files {
     scroll-margin-top: 16px;
   }
+  /* Leaves room to scroll the new file into view before its card grows. */
+  #files:target {
+    min-height: 70dvh;
+  }
 }
 @media (width < 34rem) {
   .offer-body {

@@ -12,7 +12,16 @@
 {% block content %}
   {% if interview_count or plant_count or exports %}
     <div class="columns">
-      {% include "exports/request_form.html" %}
+      <div class="stack loose">
+        {% include "exports/request_form.html" %}
+        {% if is_admin() %}
+          <section class="stack tight">
+            <h2 class="section-title">{{ _("For analysis and publication") }}</h2>
+            {% include "indices/export_card.html" %}
+            {% include "darwin_core/export_card.html" %}
+          </section>
+        {% endif %}
+      </div>
       <section class="stack tight" id="files" aria-labelledby="files-title">
         <h2 class="section-title" id="files-title">{{ _("Files") }}</h2>
         {% include "exports/list.html" %}

@@ -1,14 +1,4 @@
-{# The caller supplies the facts, fields and buttons. #}
-{% macro offer(icon_name, title, description) %}
-  <section class="card offer">
-    <span class="offer-icon">{{ ui.icon(icon_name) }}</span>
-    <div class="offer-heading">
-      <h3 class="serif">{{ title }}</h3>
-      <p class="muted">{{ description }}</p>
-    </div>
-    <div class="stack offer-body">{{ caller() }}</div>
-  </section>
-{% endmacro %}
+{% from "exports/offer.html" import offer %}
 
 {% macro export_button(kind, format_name, is_enabled, variant="secondary") %}
   {{ ui.button(format_name, variant, "tray-arrow-down", name="kind", value=kind,
@@ -29,7 +19,9 @@
     <div class="row">
       {{ export_button("interviews_xlsx", "Excel", interview_count) }}
       {{ export_button("interviews_csv", "CSV", interview_count) }}
-      <span class="muted small offer-count">{{ ngettext("%(num)d interview", "%(num)d interviews", interview_count) }}</span>
+      {% if not interview_count %}
+        <span class="muted small offer-count">{{ ngettext("%(num)d interview", "%(num)d interviews", 0) }}</span>
+      {% endif %}
     </div>
   {% endcall %}
 
