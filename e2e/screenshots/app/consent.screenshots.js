@@ -56,5 +56,6 @@ test('consent, sections and a long option list', async ({
   await closeSheet(page, t);
 
   await tapButton(page, t('interview.addPlant'));
+  await page.getByText(t('media.declined.photos')).waitFor();
   await capture('10-plant-all-declined');
 });

@@ -15,6 +15,7 @@ test('plant record', async ({ page, phone, t, locale, capture }) => {
   await interview.answer({ informant_code: 'INF-014' });
   await tapButton(page, t('media.recorder.record'));
   await tapButton(page, t('interview.addPlant'));
+  await page.getByText(/±/).last().waitFor();
   await capture('01-new');
 
   await takePhoto(page, t, 1);
@@ -30,6 +31,7 @@ test('plant record', async ({ page, phone, t, locale, capture }) => {
   await phone.emitAudio(38);
   await capture('02-voice-note-recording');
   await tapButton(page, t('plant.stopVoiceNote'));
+  await page.getByRole('slider').waitFor();
   await capture('03-filled');
 
   await page.getByRole('switch', { name: t('plant.collected') }).click();
@@ -38,6 +40,8 @@ test('plant record', async ({ page, phone, t, locale, capture }) => {
 
   await tapButton(page, t('media.name.photo', { number: 1 }));
   await capture('05-full-screen-photo');
+  await page.mouse.dblclick(160, 300);
+  await capture('05-zoomed-photo');
   await tapButton(page, t('media.photo.close'));
 
   await fillPlant(page, t, {

@@ -1,13 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  Image,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useAsyncValue from '../../Hooks/useAsyncValue';
@@ -18,9 +12,9 @@ import { BAR_FONT_SCALE_LIMIT } from '../../Themes/typography';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import DeleteMediaSheet from './DeleteMediaSheet';
+import ZoomableImage from './ZoomableImage';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
-const MAXIMUM_ZOOM_SCALE = 4;
 
 const loadPhotoUri = ({ photos }, mediaId) => photos.loadPhotoUri(mediaId);
 
@@ -90,29 +84,17 @@ const PhotoViewer = ({ photos, initialPhotoId, isReadOnly, onClose }) => {
             />
           )}
         </View>
-        <ScrollView
-          key={photoId}
-          maximumZoomScale={MAXIMUM_ZOOM_SCALE}
-          contentContainerStyle={styles.stage}
-        >
-          {uri && (
-            <Image
-              accessible
-              accessibilityLabel={title}
-              source={{ uri }}
-              resizeMode="contain"
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+        <GestureHandlerRootView style={styles.stage}>
+          {uri && <ZoomableImage key={photoId} uri={uri} label={title} />}
           {uri === undefined && (
             <ActivityIndicator size="large" color={palette.onHeader} />
           )}
           {uri === null && (
-            <Text color="onHeader" isCentered>
+            <Text color="onHeader" isCentered style={styles.message}>
               {t('media.photo.unreadable')}
             </Text>
           )}
-        </ScrollView>
+        </GestureHandlerRootView>
         <View style={styles.bar}>
           {renderStepButton(
             'chevron-left',
@@ -152,7 +134,8 @@ const createStyles = palette =>
       justifyContent: 'space-between',
       padding: SPACING.xs,
     },
-    stage: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
+    message: { padding: SPACING.xl },
+    stage: { flex: 1, justifyContent: 'center' },
   });
 
 export default PhotoViewer;

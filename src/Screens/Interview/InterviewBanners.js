@@ -44,7 +44,7 @@ const InterviewBanners = ({ owner, recorder, isReadOnly }) => {
 };
 
 const styles = StyleSheet.create({
-  banners: { flexGrow: 0, maxHeight: '30%' },
+  banners: { flexGrow: 0, maxHeight: '36%' },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });
 

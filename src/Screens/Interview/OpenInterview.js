@@ -164,6 +164,7 @@ const OpenInterview = ({ interview, form, initialQuestionId, recordFirst }) => {
           sheet={sheet}
           owner={owner}
           interview={interview}
+          formTitle={getLabel(form.title)}
           rows={rows}
           recorder={recorder}
           media={media}

@@ -19,6 +19,7 @@ const InterviewSheet = ({
   sheet,
   owner,
   interview,
+  formTitle,
   rows,
   recorder,
   media,
@@ -40,6 +41,7 @@ const InterviewSheet = ({
     case 'menu':
       return (
         <MenuSheet
+          formTitle={formTitle}
           hasSections={rows.some(row => row.section)}
           hasConsent={Boolean(interview.consent)}
           onClose={name => onChange(name && { name })}

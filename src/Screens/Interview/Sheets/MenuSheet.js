@@ -5,7 +5,7 @@ import Sheet from '../../../Controls/Sheet';
 import useSheetChoice from '../../../Hooks/useSheetChoice';
 
 /** `onClose` receives the name of the sheet to open next, or null. */
-const MenuSheet = ({ hasSections, hasConsent, onClose }) => {
+const MenuSheet = ({ formTitle, hasSections, hasConsent, onClose }) => {
   const { t } = useTranslation();
   const { sheetRef, chooseValue, handleClose } = useSheetChoice(onClose);
   const entries = [
@@ -46,6 +46,7 @@ const MenuSheet = ({ hasSections, hasConsent, onClose }) => {
     <Sheet
       ref={sheetRef}
       title={t('interview.menu.title')}
+      subtitle={formTitle}
       onClose={handleClose}
     >
       {entries.filter(Boolean).map(({ name, ...rowProps }) => (

@@ -18,14 +18,18 @@ const BUTTON_SIZE = 40;
 const RecordControl = ({ owner, recorder }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { palette } = useTheme();
+  const { palette, isDark } = useTheme();
   const { status, icon, color, background, label, onPress } = useRecordButton(
     owner,
     recorder,
   );
 
   return (
-    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.pill}>
+    <Touchable
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.pill, isDark && styles.darkPill]}
+    >
       <View style={[styles.button, { backgroundColor: palette[background] }]}>
         <Icon name={icon} size={22} color={color} />
       </View>
@@ -54,13 +58,15 @@ const createStyles = palette =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.xs + 2,
-      minWidth: 124,
+      minWidth: 116,
       minHeight: SIZES.target,
       paddingLeft: SPACING.xs,
       paddingRight: SPACING.sm + 2,
       borderRadius: RADIUS.pill,
       backgroundColor: palette.surface,
     },
+    // The dark surface colour is almost that of the header.
+    darkPill: { backgroundColor: palette.headerSoft },
     button: {
       alignItems: 'center',
       justifyContent: 'center',
