@@ -27,6 +27,7 @@ test('administrator', async ({ capture, page, server, signInToConsole }) => {
   }
   await page.locator('[value="interviews_xlsx"]').click();
   await page.locator('[data-state="ready"]').waitFor();
+  await page.evaluate(() => window.scrollTo(0, 0));
   await capture('every-state');
 });
 

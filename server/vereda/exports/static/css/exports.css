@@ -15,14 +15,9 @@
 }
 .offer-icon,
 .export-format {
-  display: grid;
-  flex: none;
-  place-items: center;
   width: 48px;
   height: 48px;
   border-radius: var(--radius);
-  background: var(--primary-soft);
-  color: var(--primary);
 }
 .offer-heading {
   display: grid;
@@ -51,7 +46,6 @@
 .export-format {
   width: 4rem;
   font-size: 0.6875rem;
-  font-weight: 600;
   text-transform: uppercase;
 }
 .export:is([data-state='failed'], [data-state='withdrawn']) .export-format {

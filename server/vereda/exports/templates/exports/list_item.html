@@ -5,7 +5,7 @@
 <li class="card export" id="export-{{ export.id }}" data-state="{{ export.state }}"
     data-ready-text="{{ _('Ready to download: %(title)s', title=title) }}">
   <div class="list-item">
-    <span class="export-format">{{ kind.extension }}</span>
+    <span class="avatar export-format">{{ kind.extension }}</span>
     <div class="grow">
       <h3 class="serif user-text">{{ title }}</h3>
       <p class="muted small">
