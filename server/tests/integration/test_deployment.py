@@ -1,7 +1,6 @@
 """The production arrangement: nginx with HTTPS, gunicorn, Socket.IO, Celery, S3 and SMTP."""
 
 import io
-import re
 import socket
 from urllib.parse import parse_qsl, urlencode, urlsplit
 from uuid import UUID
@@ -23,6 +22,7 @@ from tests.support.deployment import (
     ServerSession,
     build_storage_settings,
     find_free_port,
+    submit_form,
 )
 from tests.support.factories import PASSWORD
 from tests.support.media_files import ADPCM_BLOCKS, VECTOR, create_jpeg
@@ -101,13 +101,6 @@ def browser(deployment, admin):
     with ServerSession(deployment) as session:
         submit_form(session, "/console/sign-in", email=admin.email, password=PASSWORD)
         yield session
-
-
-def submit_form(session, path, **fields):
-    csrf_token = re.search(r'name="csrf_token"[^>]* value="(.+?)"', session.get(path).text)[1]
-    headers = {"Referer": session.base_url + path}
-    data = {**fields, "csrf_token": csrf_token}
-    return session.post(path, data, headers=headers, allow_redirects=False)
 
 
 def sign_in_phone(session, user):

@@ -1,6 +1,7 @@
 """The processes of docs/deployment.md, started from the files in deploy/ on free local ports."""
 
 import os
+import re
 import secrets
 import socket
 import subprocess
@@ -27,6 +28,16 @@ def build_storage_settings(database_url, storage):
     return {"DATABASE_URL": url, "S3_BUCKET": storage.bucket}
 
 
+def read_csrf_token(session, path):
+    return re.search(r'name="csrf_token"[^>]* value="(.+?)"', session.get(path).text)[1]
+
+
+def submit_form(session, path, **fields):
+    headers = {"Referer": session.base_url + path}
+    data = {**fields, "csrf_token": read_csrf_token(session, path)}
+    return session.post(path, data, headers=headers, allow_redirects=False)
+
+
 class ServerSession(requests.Session):
     """Takes paths, as Flask's test client does, and trusts only the deployment's certificate."""
 
@@ -50,6 +61,8 @@ class Deployment:
         self.ports = {port: find_free_port() for port in (80, 443, 8000, 8001)}
         self.url = f"https://{HOST}:{self.ports[443]}"
         self.processes = {}
+        # A wrapper for every command, such as `prlimit`.
+        self.command_prefix = []
         self.environment = {
             **os.environ,
             "SECRET_KEY": secrets.token_hex(),
@@ -69,6 +82,7 @@ class Deployment:
             process.wait()
 
     def start_process(self, name, *command):
+        command = [*self.command_prefix, *command]
         self.processes[name] = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=self.environment)
 
     def start_gunicorn(self, name, default_port):
