@@ -52,6 +52,9 @@
   background: var(--background);
   color: var(--muted);
 }
+.export-size {
+  white-space: nowrap;
+}
 .no-exports {
   display: grid;
   gap: 8px;

@@ -10,7 +10,7 @@
       <h3 class="serif user-text">{{ title }}</h3>
       <p class="muted small">
         {{ export.created_at | time_ago }} · {{ LANGUAGE_NAMES[export.language] }}
-        {%- if export.size %} · {{ export.size | file_size }}{% endif %}
+        {%- if export.size %} · <span class="export-size">{{ export.size | file_size }}</span>{% endif %}
       </p>
       {% if is_admin() and export.author_id %}
         <p class="muted small">{{ _("Only what %(name)s sent", name=export.requested_by.display_name) }}</p>
