@@ -10,7 +10,7 @@ const CONTAINER_ROLE = Platform.select({ ios: 'tabbar', default: 'tablist' });
 
 const TabBar = ({ state, navigation, insets }) => {
   const styles = useStyles(createStyles);
-  const { data: unsent } = useLiveQuery(({ outbox }) => outbox.countUnsent());
+  const { data: itemCount } = useLiveQuery(({ outbox }) => outbox.countItems());
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   const openTab = route => {
@@ -36,7 +36,7 @@ const TabBar = ({ state, navigation, insets }) => {
             key={route.key}
             routeName={route.name}
             isSelected={index === state.index}
-            badgeCount={route.name === 'ToSend' ? unsent?.itemCount : 0}
+            badgeCount={route.name === 'ToSend' ? itemCount : 0}
             onPress={() => openTab(route)}
           />
         ))}

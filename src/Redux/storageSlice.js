@@ -5,7 +5,6 @@ const storageSlice = createSlice({
   initialState: {
     level: 'ok',
     freeBytes: null,
-    storedBytes: 0,
     remainingRecordingS: null,
     hasPendingPhoto: false,
   },

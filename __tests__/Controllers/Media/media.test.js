@@ -61,7 +61,7 @@ describe('launch', () => {
     await recordAudio(app, INTERVIEW, 3);
     await app.database.close();
 
-    await app.media.recoverMedia();
+    await app.media.removeOrphanFiles();
 
     expect(listMediaPaths(device)).toHaveLength(1);
   });
@@ -122,13 +122,13 @@ describe('refreshStorage', () => {
       });
     },
   );
+});
 
-  test('counts the stored bytes', async () => {
+describe('getStoredBytes', () => {
+  test('sums the sizes of the media files', async () => {
     const file = await recordAudio(app, INTERVIEW, 3);
 
-    await app.storage.refreshStorage();
-
-    expect(app.getState().storage.storedBytes).toBe(file.bytes);
+    expect(await app.storage.getStoredBytes()).toBe(file.bytes);
   });
 });
 

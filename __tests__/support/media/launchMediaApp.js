@@ -51,6 +51,7 @@ export const launchMediaApp = async device => {
     flushChanges: async () => {},
   });
   await controllers.media.recoverMedia();
+  await controllers.media.removeOrphanFiles();
   return { ...controllers, device, database, getState: store.getState };
 };
 

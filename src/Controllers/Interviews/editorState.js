@@ -40,7 +40,8 @@ export const buildEditorState = ({ interview, form, answers, values }) => ({
     isAcknowledged: interview.isAcknowledged,
     ...selectLiveDetails(interview),
   },
-  form,
+  // Redux Toolkit would otherwise walk and freeze every label of every question.
+  form: Object.freeze(form),
   values,
   errors: collectValueErrors(form.questions, values),
   refusals: collectRefusals(answers),

@@ -61,7 +61,6 @@ export const createMediaController = (
 
   /** Never rejects: the app must open on a full disk, and releaseOwner retries. */
   const recoverMedia = async () => {
-    // Recordings first: an empty one loses its row, and its files become orphans.
     await recording.recoverRecordings();
     await photos.recoverPhotos();
     await storage.refreshStorage();
@@ -91,6 +90,7 @@ export const createMediaController = (
     deleteMedia,
     removeFiles,
     recoverMedia,
+    removeOrphanFiles: photos.removeOrphanFiles,
     releaseOwner,
     releaseAll,
     getFileKey: mediaFiles.getFileKey,

@@ -31,15 +31,8 @@ export const createStorageController = ({ services, store, database }) => {
     );
   };
 
-  const refreshStoredBytes = async () => {
-    const storedBytes = await sumMediaBytes(database);
-    store.dispatch(updateStorage({ storedBytes }));
-  };
-
-  /** Never rejects: a figure that cannot be read keeps its previous value. */
-  const refreshStorage = async () => {
-    await Promise.allSettled([refreshFreeBytes(), refreshStoredBytes()]);
-  };
+  /** Never rejects: free space that cannot be read keeps its previous value. */
+  const refreshStorage = () => refreshFreeBytes().catch(() => {});
 
   const checkIsFull = async () => {
     await refreshStorage();
@@ -55,5 +48,7 @@ export const createStorageController = ({ services, store, database }) => {
     }
   };
 
-  return { refreshStorage, checkIsFull, runCommand };
+  const getStoredBytes = () => sumMediaBytes(database);
+
+  return { refreshStorage, getStoredBytes, checkIsFull, runCommand };
 };

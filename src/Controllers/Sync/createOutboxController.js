@@ -10,7 +10,7 @@ import {
   findMediaFile,
   listMediaFiles,
 } from '../../Core/Database/mediaRepository';
-import { countUnsent } from '../../Core/Database/outboxRepository';
+import { countItems, countUnsent } from '../../Core/Database/outboxRepository';
 import {
   findOwner,
   refreshOwnerState,
@@ -117,6 +117,7 @@ export const createOutboxController = ({
 
   return {
     listOutbox: ({ limit = NO_LIMIT } = {}) => loadOutbox(database, limit),
+    countItems: () => countItems(database),
     countUnsent: () => countUnsent(database),
     retryItem,
     retryAnswer,

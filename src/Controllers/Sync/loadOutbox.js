@@ -5,7 +5,7 @@ import {
   listOutboxMedia,
   listOutboxPlants,
   listRefusedAnswers,
-  measureQueue,
+  sumRemainingBytes,
 } from '../../Core/Database/outboxRepository';
 import { listByState } from '../../Core/Database/paging';
 
@@ -54,5 +54,5 @@ export const loadOutbox = async (executor, limit) => ({
   refusedAnswers: await loadRefusedAnswers(executor),
   items: await attachMedia(executor, await listItems(executor, limit)),
   countByState: await countItemsByState(executor),
-  remainingBytes: (await measureQueue(executor)).remainingBytes,
+  remainingBytes: await sumRemainingBytes(executor),
 });

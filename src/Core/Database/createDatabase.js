@@ -6,6 +6,8 @@ import { applyMigrations } from './migrations';
 // The default rollback journal is kept: a write-ahead log would retain deleted
 // rows until its next checkpoint.
 const PRAGMAS = [
+  // Up to 16 MB, instead of 2: a page that leaves the cache is decrypted again.
+  'PRAGMA cache_size = -16000',
   'PRAGMA foreign_keys = ON',
   'PRAGMA secure_delete = ON',
   'PRAGMA synchronous = FULL',

@@ -36,8 +36,13 @@ export const insertMediaFile = (executor, file) =>
     ],
   );
 
-export const listMediaIds = async executor => {
-  const rows = await executor.execute('SELECT id FROM media_files');
+/** Returns the members of `ids` that have no row. */
+export const listUnknownMediaIds = async (executor, ids) => {
+  const rows = await executor.execute(
+    `SELECT value AS id FROM json_each(?)
+     WHERE value NOT IN (SELECT id FROM media_files)`,
+    [JSON.stringify(ids)],
+  );
   return rows.map(row => row.id);
 };
 

@@ -5,6 +5,9 @@ const JSON_OVERHEAD_BYTES = 200;
 
 const JOB_COLUMNS = 'attempts, nextAttemptAt, lastError';
 
+const REMAINING_BYTES_SQL = `SELECT TOTAL(bytes - uploadedBytes)
+  FROM media_files WHERE refusalCode IS NULL`;
+
 const parseSendStatus = ({
   attempts,
   nextAttemptAt,
@@ -93,6 +96,15 @@ export const countItemsByState = async executor =>
     ),
   );
 
+/** Counts the interviews and plant records on the phone, drafts included. */
+export const countItems = async executor => {
+  const [{ itemCount }] = await executor.execute(
+    `SELECT (SELECT COUNT(*) FROM interviews) + (SELECT COUNT(*) FROM plants)
+       AS itemCount`,
+  );
+  return itemCount;
+};
+
 /** Counts everything on the phone, drafts included. */
 export const countUnsent = async executor => {
   const [counts] = await executor.execute(
@@ -104,18 +116,26 @@ export const countUnsent = async executor => {
   return { ...counts, itemCount: counts.interviewCount + counts.plantCount };
 };
 
+/**
+ * Sums the media bytes that finished items have left to send. Drafts are few,
+ * so subtracting theirs avoids looking up the owner of every file.
+ */
+export const sumRemainingBytes = async executor => {
+  const [{ remainingBytes }] = await executor.execute(
+    `SELECT (${REMAINING_BYTES_SQL}) - (${REMAINING_BYTES_SQL} AND ownerId IN (
+       SELECT id FROM interviews WHERE state = 'draft'
+       UNION ALL
+       SELECT id FROM plants WHERE state = 'draft'
+     )) AS remainingBytes`,
+  );
+  return remainingBytes;
+};
+
 /** Measures the finished items, and the media bytes that they have left to send. */
 export const measureQueue = async executor => {
-  const [totals] = await executor.execute(
-    `WITH finished (id) AS (
-       SELECT id FROM interviews WHERE state != 'draft'
-       UNION ALL
-       SELECT id FROM plants WHERE state != 'draft'
-     )
-     SELECT (SELECT COUNT(*) FROM finished) AS itemCount,
-       TOTAL(bytes - uploadedBytes) AS remainingBytes
-     FROM finished CROSS JOIN media_files ON ownerId = finished.id
-     WHERE refusalCode IS NULL`,
-  );
-  return totals;
+  const { complete, sending, refused } = await countItemsByState(executor);
+  return {
+    itemCount: complete + sending + refused,
+    remainingBytes: await sumRemainingBytes(executor),
+  };
 };

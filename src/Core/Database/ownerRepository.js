@@ -91,16 +91,24 @@ export const refreshOwnerState = (executor, { type, id }) =>
     [id],
   );
 
-/** Lists the closed owners that the server has confirmed with all their content. */
-export const listConfirmedOwners = async (executor, type) => {
+/**
+ * Lists the closed owners that the server has confirmed with all their content:
+ * among `candidateIds` if given, or else among all.
+ */
+export const listConfirmedOwners = async (executor, type, candidateIds) => {
+  const candidateSql = candidateIds
+    ? 'id IN (SELECT value FROM json_each(?)) AND'
+    : '';
   const rows = await executor.execute(
     `SELECT id FROM ${TABLES[type]} AS owner
-     WHERE serverId IS NOT NULL AND refusalCode IS NULL AND NOT isOpen
+     WHERE ${candidateSql}
+       serverId IS NOT NULL AND refusalCode IS NULL AND NOT isOpen
        AND NOT EXISTS (SELECT 1 FROM sync_jobs WHERE targetId = owner.id)
        AND NOT EXISTS (SELECT 1 FROM media_files WHERE ownerId = owner.id)
        AND NOT EXISTS (SELECT 1 FROM plants WHERE interviewId = owner.id)
        AND NOT EXISTS (SELECT 1 FROM answers
                        WHERE interviewId = owner.id AND syncState != 'accepted')`,
+    candidateIds ? [JSON.stringify(candidateIds)] : [],
   );
   return rows.map(({ id }) => ({ type, id }));
 };

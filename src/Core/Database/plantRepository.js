@@ -16,6 +16,8 @@ const SUMMARY_SQL = `
 
 const SEARCH_SQL = '(instr(searchName, ?) OR instr(searchNotes, ?))';
 
+const IS_ON_DATE_SQL = 'substr(createdAt, 1, 10) = ?';
+
 const toSearchParameters = search => {
   const normalizedSearch = normalizeForSearch(removeNulCharacters(search));
   return [normalizedSearch, normalizedSearch];
@@ -117,12 +119,18 @@ export const listLinkedPlantSummaries = async (executor, interviewId) => {
 
 /** `date` is YYYY-MM-DD; `todayCount` counts the records created on it. */
 export const countPlants = async (executor, search, date) => {
-  const [counts] = await executor.execute(
-    `SELECT COUNT(*) AS totalCount,
-       TOTAL(substr(createdAt, 1, 10) = ?) AS todayCount
-     FROM plants WHERE ${SEARCH_SQL}`,
-    [date, ...toSearchParameters(search)],
-  );
+  // Without a search, both counts come from an index instead of a table scan.
+  const [counts] = await (search === ''
+    ? executor.execute(
+        `SELECT (SELECT COUNT(*) FROM plants) AS totalCount,
+           COUNT(*) AS todayCount FROM plants WHERE ${IS_ON_DATE_SQL}`,
+        [date],
+      )
+    : executor.execute(
+        `SELECT COUNT(*) AS totalCount, TOTAL(${IS_ON_DATE_SQL}) AS todayCount
+         FROM plants WHERE ${SEARCH_SQL}`,
+        [date, ...toSearchParameters(search)],
+      ));
   return counts;
 };
 

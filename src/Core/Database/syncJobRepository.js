@@ -37,11 +37,11 @@ const listTargetTypes = includesMedia =>
 /** An existing job for the target keeps its attempt count and gets the new time. */
 export const saveJob = (executor, job) =>
   executor.execute(
-    `INSERT INTO sync_jobs (id, targetType, targetId, nextAttemptAt)
-     VALUES (?, ?, ?, ?)
+    `INSERT INTO sync_jobs (id, targetType, targetId, nextAttemptAt, mediaBytes)
+     VALUES (?, ?, ?, ?, COALESCE((SELECT bytes FROM media_files WHERE id = ?), 0))
      ON CONFLICT (targetId, targetType) DO UPDATE SET
        nextAttemptAt = excluded.nextAttemptAt`,
-    [job.id, job.targetType, job.targetId, job.nextAttemptAt],
+    [job.id, job.targetType, job.targetId, job.nextAttemptAt, job.targetId],
   );
 
 export const saveJobFailure = (executor, jobId, { nextAttemptAt, lastError }) =>
@@ -56,6 +56,21 @@ export const findJob = async (executor, jobId) => {
     jobId,
   ]);
   return job ?? null;
+};
+
+/** Lists the items that wait for `job`: its target's owner, and that one's interview. */
+export const listWaitingOwnerIds = async (executor, { targetId }) => {
+  const rows = await executor.execute(
+    `WITH owner (id) AS (
+       SELECT COALESCE((SELECT ownerId FROM media_files WHERE id = ?), ?)
+     )
+     SELECT id FROM owner
+     UNION ALL
+     SELECT interviewId FROM owner CROSS JOIN plants USING (id)
+     WHERE interviewId IS NOT NULL`,
+    [targetId, targetId],
+  );
+  return rows.map(row => row.id);
 };
 
 export const resetJobAttempts = (executor, jobId) =>
@@ -85,7 +100,7 @@ export const findDueJob = async (
     const [job] = await executor.execute(
       `SELECT sync_jobs.* ${READY_JOBS_SQL[type]}
          AND (nextAttemptAt <= ? OR nextAttemptAt > ?)
-       ORDER BY ${type === 'media' ? 'bytes' : 'sync_jobs.rowid'} LIMIT 1`,
+       ORDER BY mediaBytes, sync_jobs.rowid LIMIT 1`,
       [now, latestAttemptAt],
     );
     if (job) {

@@ -1,6 +1,6 @@
 import { encodeHex } from '../bytes';
 import { listChunks } from '../Database/chunkRepository';
-import { listMediaIds } from '../Database/mediaRepository';
+import { listUnknownMediaIds } from '../Database/mediaRepository';
 import { concatBytes } from './bytes';
 import { getChunkPath, getMediaPath, MEDIA_DIRECTORY } from './chunks';
 import { createFrameCipher } from './frames';
@@ -84,8 +84,7 @@ export const createMediaFiles = ({ services, database, getDatabaseKey }) => {
   // The directory is listed first: a recording's row precedes its directory.
   const removeOrphanFiles = async () => {
     const names = await files.listDirectory(MEDIA_DIRECTORY);
-    const mediaIds = new Set(await listMediaIds(database));
-    await removeFiles(names.filter(name => !mediaIds.has(name)));
+    await removeFiles(await listUnknownMediaIds(database, names));
   };
 
   return {

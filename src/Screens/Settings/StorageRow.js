@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import ActionRow from '../../Controls/ActionRow';
 import useControllers from '../../Hooks/useControllers';
 import useFormat from '../../Hooks/useFormat';
+import useLiveQuery from '../../Hooks/useLiveQuery';
 import { describeAudio } from './descriptions';
 
 const describeFreeSpace = ({ level, remainingRecordingS }, t) => {
@@ -21,6 +22,7 @@ const StorageRow = () => {
   const { storage } = useControllers();
   const { formatBytes } = useFormat();
   const status = useSelector(state => state.storage);
+  const { data: storedBytes } = useLiveQuery(storage.getStoredBytes);
 
   useEffect(() => {
     storage.refreshStorage();
@@ -31,8 +33,8 @@ const StorageRow = () => {
       icon={status.level === 'ok' ? 'shield-lock-outline' : 'alert-outline'}
       color={status.level === 'ok' ? 'text' : 'warning'}
       title={
-        status.storedBytes > 0
-          ? t('settings.stored', { size: formatBytes(status.storedBytes) })
+        storedBytes > 0
+          ? t('settings.stored', { size: formatBytes(storedBytes) })
           : t('settings.nothingStored')
       }
       description={describeFreeSpace(status, t)}

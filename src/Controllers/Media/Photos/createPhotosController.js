@@ -70,12 +70,17 @@ export const createPhotosController = context => {
     }
   };
 
-  /** Does nothing during an import, whose files have no row yet. */
   const recoverPhotos = async () => {
     if (!mutex.isLocked()) {
-      await runExclusive(mediaFiles.removeOrphanFiles);
       await retryPendingPhoto();
     }
+  };
+
+  /** Waits for imports, whose files have no row yet. Never rejects. */
+  const removeOrphanFiles = async () => {
+    await runExclusive(mediaFiles.removeOrphanFiles);
+    await retryIfPending();
+    await storage.refreshStorage();
   };
 
   /** Waits for imports; resolves with 'stored' unless a photo of `owner` is unsaved. */
@@ -111,6 +116,7 @@ export const createPhotosController = context => {
     retryPendingPhoto,
     retryIfPending,
     recoverPhotos,
+    removeOrphanFiles,
     finishImports,
     discardPendingPhoto: () => runExclusive(camera.discardPendingPhoto),
     loadPhotoUri,

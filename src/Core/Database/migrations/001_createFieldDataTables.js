@@ -99,17 +99,20 @@ export default [
   )`,
   'CREATE INDEX plants_by_interview ON plants (interviewId)',
   'CREATE INDEX plants_by_state ON plants (state)',
+  'CREATE INDEX plants_by_date ON plants (substr(createdAt, 1, 10))',
   'CREATE INDEX plants_open ON plants (id) WHERE isOpen',
   'CREATE INDEX plants_acknowledged ON plants (serverId) WHERE serverId IS NOT NULL',
 
+  // mediaBytes orders the media jobs, and is 0 for the others.
   `CREATE TABLE sync_jobs (
     id TEXT PRIMARY KEY,
     targetType TEXT NOT NULL,
     targetId TEXT NOT NULL,
+    mediaBytes INTEGER NOT NULL DEFAULT 0,
     attempts INTEGER NOT NULL DEFAULT 0,
     nextAttemptAt INTEGER NOT NULL,
     lastError TEXT,
     UNIQUE (targetId, targetType)
   )`,
-  'CREATE INDEX sync_jobs_by_type ON sync_jobs (targetType)',
+  'CREATE INDEX sync_jobs_by_type ON sync_jobs (targetType, mediaBytes)',
 ];

@@ -18,6 +18,7 @@ export default [
   )`,
   'CREATE INDEX media_files_by_owner ON media_files (ownerId, kind)',
   "CREATE INDEX media_files_recording ON media_files (id) WHERE state = 'recording'",
+  'CREATE INDEX media_files_unsent_bytes ON media_files (bytes, uploadedBytes) WHERE refusalCode IS NULL',
 
   // frameCount and amplitudes are set for audio only.
   `CREATE TABLE media_chunks (
