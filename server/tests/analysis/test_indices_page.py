@@ -64,6 +64,15 @@ def test_page_leaves_out_the_interviews_of_unchosen_forms(pages, project, form, 
     assert "1 interview of another form" in text
 
 
+def test_next_page_keeps_every_chosen_form(pages, project, form, monkeypatch):
+    monkeypatch.setattr("vereda.indices.views.ROWS_PER_PAGE", 1)
+    other_form = create_form(project)
+
+    response = pages.get("indices", form=[other_form.id, form.id])
+
+    assert f"?form={other_form.id}&amp;form={form.id}&amp;page=2" in response.text
+
+
 def test_page_leaves_out_a_practice_interview(pages, interview):
     create_citation(interview, "Piper auritum", "fuels")
     pages.post(f"interviews/{interview.id}/practice", is_practice="")

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from math import ceil
 from typing import cast
 
-from vereda.indices.formulas import Study, compute_species_indices, count_reports_by_use
+from vereda.indices.formulas import Study, compute_species_indices
 from vereda.indices.tables import SPECIES_TABLE, ResultRow, sort_rows
 from vereda.spreadsheets.tables import Table
 
@@ -45,12 +45,11 @@ def build_bars(study: Study, column: str, limit: int | None) -> list[Bar]:
 
 def build_heat_map(study: Study, limit: int | None) -> HeatMap:
     """Categories without any use report get no column."""
-    report_counts = count_reports_by_use(study)
-    cited_categories = {category for _, category in report_counts}
+    cited_categories = {category for _, category in study.use_counts}
     categories = [category for category in study.categories if category in cited_categories]
     species_names = [str(row[0]) for row in rank_species(study, "UR", limit)]
     counts = {
-        species: [report_counts[species, category] for category in categories]
+        species: [study.use_counts[species, category] for category in categories]
         for species in species_names
     }
     return HeatMap(categories, counts, max(map(max, counts.values()), default=1))

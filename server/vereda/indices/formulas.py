@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence, Set
 from dataclasses import dataclass
+from functools import cached_property
 from typing import NamedTuple
 
 
@@ -21,6 +22,17 @@ class Study:
     species: Sequence[str]
     categories: Sequence[str]
     reports: Set[UseReport]
+
+    @cached_property
+    def citation_counts(self) -> Counter[str]:
+        """FC by species: the number of informants who cite it."""
+        citations = {(report.species, report.informant) for report in self.reports}
+        return Counter(species for species, _ in citations)
+
+    @cached_property
+    def use_counts(self) -> Counter[tuple[str, str]]:
+        """The number of use reports by species and category."""
+        return Counter((report.species, report.category) for report in self.reports)
 
 
 class SpeciesIndices(NamedTuple):
@@ -49,25 +61,14 @@ class Consensus(NamedTuple):
     factor: float | None
 
 
-def count_citations(study: Study) -> Counter[str]:
-    """Return FC by species: the number of informants who cite it."""
-    citations = {(report.species, report.informant) for report in study.reports}
-    return Counter(species for species, _ in citations)
-
-
-def count_reports_by_use(study: Study) -> Counter[tuple[str, str]]:
-    """Return the number of use reports by species and category."""
-    return Counter((report.species, report.category) for report in study.reports)
-
-
 def divide_or_zero(numerator: int, denominator: int) -> float:
     return numerator / denominator if denominator else 0.0
 
 
 def compute_species_indices(study: Study) -> list[SpeciesIndices]:
     report_counts = Counter(report.species for report in study.reports)
-    citation_counts = count_citations(study)
-    category_counts = Counter(species for species, _ in count_reports_by_use(study))
+    citation_counts = study.citation_counts
+    category_counts = Counter(species for species, _ in study.use_counts)
     max_citation_count = max(citation_counts.values(), default=0)
     max_category_count = max(category_counts.values(), default=0)
 
@@ -96,19 +97,17 @@ def compute_species_indices(study: Study) -> list[SpeciesIndices]:
 
 def compute_fidelity_levels(study: Study) -> list[FidelityLevel]:
     """Return a row for each species and category that has a use report."""
-    citation_counts = count_citations(study)
-    report_counts = count_reports_by_use(study)
     return [
-        FidelityLevel(species, category, 100 * count / citation_counts[species])
+        FidelityLevel(species, category, 100 * count / study.citation_counts[species])
         for species in study.species
         for category in study.categories
-        if (count := report_counts[species, category])
+        if (count := study.use_counts[species, category])
     ]
 
 
 def compute_consensus(study: Study) -> list[Consensus]:
     report_counts = Counter(report.category for report in study.reports)
-    species_counts = Counter(category for _, category in count_reports_by_use(study))
+    species_counts = Counter(category for _, category in study.use_counts)
 
     def compute_row(category: str) -> Consensus:
         report_count, species_count = report_counts[category], species_counts[category]

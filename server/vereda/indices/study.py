@@ -16,6 +16,8 @@ from vereda.projects.models import Project
 from vereda.species.models import Species
 from vereda.text import normalize_for_search
 
+BATCH_SIZE = 1000
+
 
 @dataclass
 class Omissions:
@@ -84,6 +86,8 @@ def load_use_reports(
         select(PlantRecord.interview_id, Species.scientific_name, PlantRecord.use_category_ids)
         .outerjoin(PlantRecord.species)
         .where(PlantRecord.project_id == project.id)
+        # Holding every row at once would make garbage collection grow faster than the study.
+        .execution_options(yield_per=BATCH_SIZE)
     )
     reports: set[UseReport] = set()
     for interview_id, species, category_ids in db.session.execute(query):

@@ -26,7 +26,7 @@
         </tr>
       </thead>
       <tbody>
-        {% for row in rows %}
+        {% for row in page.items %}
           <tr>
             {% for column in table.columns %}
               {% if loop.first %}
@@ -43,3 +43,4 @@
     </table>
   </div>
 </section>
+{{ ui.pagination(page.previous_url, page.next_url, page.summary) }}

@@ -60,17 +60,21 @@
   {% endif %}
 {%- endmacro %}
 
+{% macro photo_links(photos) -%}
+  {% for photo in photos %}
+    <a href="{{ url_for('media_pages.send_original', media_id=photo.id) }}">
+      <img src="{{ url_for('media_pages.send_preview', media_id=photo.id) }}" loading="lazy"
+           alt="{{ _('Photo %(number)d', number=loop.index) }}">
+    </a>
+  {% endfor %}
+{%- endmacro %}
+
 {% macro gallery(photos, is_large=false) -%}
   {% if photos %}
     <section class="stack tight">
       <h2 class="section-title">{{ _("Photos") }}</h2>
       <div class="gallery {{ 'large' if is_large }}">
-        {% for photo in photos %}
-          <a href="{{ url_for('media_pages.send_original', media_id=photo.id) }}">
-            <img src="{{ url_for('media_pages.send_preview', media_id=photo.id) }}" loading="lazy"
-                 alt="{{ _('Photo %(number)d', number=loop.index) }}">
-          </a>
-        {% endfor %}
+        {{ photo_links(photos) }}
       </div>
     </section>
   {% endif %}

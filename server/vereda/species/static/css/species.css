@@ -39,11 +39,14 @@
 .linked-species {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px 0;
   align-items: center;
 }
 .linked-species > .grow {
-  flex-basis: 11rem;
+  flex-basis: 100%;
+}
+/* Aligns the first button's icon with the text above it. */
+.linked-species > form {
+  margin-left: -12px;
 }
 .linked-species details[open] {
   width: 100%;

@@ -1,4 +1,5 @@
 {% import "console/ui.html" as ui %}
+{% import "media/macros.html" as media %}
 
 {% macro full_name(species) -%}
   <i>{{ species.scientific_name }}</i>{% if species.author %} <span class="muted small">{{ species.author }}</span>{% endif %}
@@ -44,14 +45,14 @@
     {{ ui.csrf_input() }}
     <input class="input" name="species" list="species-names" required maxlength="200" autocomplete="off" spellcheck="false"
            placeholder="{{ _('Scientific name') }}" aria-label="{{ _('Species for %(name)s', name=subject) }}">
-    {{ ui.button(_("Link"), "secondary" if suggestions or current else "") }}
+    {{ ui.button(_("Link"), "secondary" if suggestions or current or scope == "record" else "") }}
   </form>
 {%- endmacro %}
 
 {% macro link_controls(plant_id, scope, subject, species, suggestions) -%}
   {% if species %}
     <div class="linked-species">
-      <div class="grow"><p>{{ full_name(species) }}</p><p class="muted small">{{ species.family }}</p></div>
+      <p class="grow">{{ full_name(species) }}{% if species.family %} <span class="muted small">· {{ species.family }}</span>{% endif %}</p>
       {{ ui.post_button(_("Unlink"), build_link_url("species_links.unlink_records", plant_id=plant_id, scope=scope, current=species.id), "quiet", "link-variant-off") }}
       <details>
         <summary class="button quiet">{{ ui.icon("pencil-outline") }}{{ _("Change") }}</summary>
@@ -64,14 +65,5 @@
 {%- endmacro %}
 
 {% macro photo_strip(photos) -%}
-  {% if photos %}
-    <div class="gallery photo-strip">
-      {% for photo in photos %}
-        <a href="{{ url_for('media_pages.send_original', media_id=photo.id) }}">
-          <img src="{{ url_for('media_pages.send_preview', media_id=photo.id) }}" loading="lazy"
-               alt="{{ _('Photo %(number)d', number=loop.index) }}">
-        </a>
-      {% endfor %}
-    </div>
-  {% endif %}
+  {% if photos %}<div class="gallery photo-strip">{{ media.photo_links(photos) }}</div>{% endif %}
 {%- endmacro %}
