@@ -10,7 +10,7 @@ from vereda.database import Model, Timestamp, UuidKey
 
 
 class Correction(Model):
-    """One change by an administrator. Phones can no longer write a field that has one."""
+    """One change by an administrator. A phone can then write only the field's original value."""
 
     __tablename__ = "corrections"
     __table_args__ = (CheckConstraint("num_nonnulls(interview_id, plant_id) = 1", "one_owner"),)

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Mapping
 from datetime import UTC, datetime
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
@@ -49,6 +50,15 @@ def record_change(
         )
     )
     return True
+
+
+def replace_original_value(field: str, value: Any, **owner: UUID) -> None:
+    """Keep a phone's `value` for a corrected field as the value before the first correction.
+
+    The phone deletes its copy once it is confirmed. `owner` is `interview_id` or `plant_id`.
+    """
+    query = select(Correction).filter_by(field=field, **owner).order_by(Correction.corrected_at)
+    db.session.scalars(query.limit(1)).one().old_value = value
 
 
 def lock_item(item: Interview | PlantRecord) -> None:

@@ -1,15 +1,17 @@
 """Validation and storage of the answers that a phone sends."""
 
+import json
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Row, Text, bindparam, cast, column, exists, func, select, update
+from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.orm import aliased
 
 from vereda.api.access import refuse_missing_item, require_membership
 from vereda.corrections.models import Correction
+from vereda.corrections.service import replace_original_value
 from vereda.database import db
 from vereda.forms.answers import AnswerRefusal, validate_answer
 from vereda.forms.models import Form, FormVersion
@@ -45,11 +47,16 @@ SELECT_STORED_ANSWERS = select(
         Correction.interview_id == Answer.interview_id, Correction.field == Answer.question_id
     ),
 ).where(Answer.interview_id == bindparam("interview_id"))
-INSERT_ANSWER = insert(Answer)
-# With RETURNING, SQLAlchemy sends all rows in one statement.
-UPSERT_ANSWER = INSERT_ANSWER.on_conflict_do_update(
-    index_elements=[Answer.interview_id, Answer.question_id], set_=dict(INSERT_ANSWER.excluded)
-).returning(Answer.question_id)
+# All rows travel as one JSON text, which costs a fraction of binding each value.
+ANSWER_ROWS = (
+    func.jsonb_to_recordset(cast(bindparam("rows_json", type_=Text), JSONB))
+    .table_valued(*(column(item.name, item.type) for item in Answer.__table__.columns))
+    .render_derived(with_types=True)
+)
+INSERT_ANSWERS = insert(Answer).from_select(ANSWER_ROWS.columns.keys(), select(ANSWER_ROWS))
+UPSERT_ANSWERS = INSERT_ANSWERS.on_conflict_do_update(
+    index_elements=[Answer.interview_id, Answer.question_id], set_=dict(INSERT_ANSWERS.excluded)
+)
 UPDATE_INTERVIEW = update(Interview).where(Interview.id == bindparam("interview_id"))
 
 
@@ -76,20 +83,26 @@ def receive_answers(
     for answer in answers:
         question_id, value = answer["question_id"], sanitize_value(answer["value"])
         stored = stored_answers.get(question_id, StoredAnswer())
-        if stored.is_corrected or answer["revision"] < stored.revision:
+        if answer["revision"] < stored.revision:
             refusals.append(None)
             continue
-        refusal = validate_change(question_id, value, stored.value, form, current_form)
+        refusal = validate_change(question_id, value, stored, form, current_form)
         refusals.append(refusal)
         if refusal is None and question_id in form.questions:
-            stored_answers[question_id] = StoredAnswer(value, answer["revision"])
+            if stored.is_corrected:
+                replace_original_value(question_id, value, interview_id=interview_id)
+                value = stored.value
+            stored_answers[question_id] = StoredAnswer(
+                value, answer["revision"], stored.is_corrected
+            )
             changed_rows[question_id] = {**answer, "interview_id": interview_id, "value": value}
 
     if changed_rows:
         values = {question_id: stored.value for question_id, stored in stored_answers.items()}
         search_columns = derive_search_columns(form, values)
+        rows_json = json.dumps(list(changed_rows.values()), default=str)
         connection = db.session.connection()
-        connection.execute(UPSERT_ANSWER, list(changed_rows.values()))
+        connection.execute(UPSERT_ANSWERS, {"rows_json": rows_json})
         connection.execute(UPDATE_INTERVIEW, {"interview_id": interview_id, **search_columns})
     db.session.commit()
 
@@ -124,11 +137,12 @@ def sanitize_value(value: Any) -> Any:
 def validate_change(
     question_id: str,
     value: Any,
-    stored_value: Any,
+    stored: StoredAnswer,
     form: PublishedForm,
     current_form: PublishedForm,
 ) -> AnswerRefusal | None:
-    """A repeat of `stored_value` stays valid after its question is deleted."""
-    is_available = question_id in current_form.questions or value == stored_value
+    """A deleted question still accepts a value that leaves the stored answer as it is."""
+    is_unchanged = stored.is_corrected or value == stored.value
+    is_available = question_id in current_form.questions or is_unchanged
     question = form.questions.get(question_id)
     return validate_answer(question, value, is_in_current_version=is_available)

@@ -53,8 +53,8 @@ class PlantSchema(ReceivedItemSchema, RecordingPositionSchema):
 def post_plant(plant: dict[str, Any]) -> dict[str, UUID]:
     """Create or update a plant record
 
-    A lower revision than the one stored is confirmed and ignored. So are unknown use categories
-    and changes to a field that an administrator has corrected.
+    A lower revision than the one stored is confirmed and ignored. So are unknown use categories.
+    A field that an administrator has corrected keeps the correction, with this as its original.
     """
     receive_plant(plant, get_user_id())
     return {"server_id": plant["id"]}

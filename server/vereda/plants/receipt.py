@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from vereda.api.access import refuse_if_deleted, refuse_missing_item, require_membership
 from vereda.api.errors import ApiError
 from vereda.corrections.models import Correction
+from vereda.corrections.service import replace_original_value
 from vereda.database import db
 from vereda.interviews.models import Interview
 from vereda.plants.models import PlantRecord
@@ -36,7 +37,7 @@ def receive_plant(fields: dict[str, Any], author_id: UUID) -> None:
     if (plant.author_id, plant.project_id) != (author_id, project_id):
         raise ApiError("id_conflict")
     if columns["revision"] >= plant.revision:
-        update_uncorrected_fields(plant, columns)
+        update_fields(plant, columns)
     db.session.commit()
 
     send_item_received("plant", plant_id, project_id=project_id, author_id=author_id)
@@ -60,8 +61,11 @@ def select_known_category_ids(project_id: UUID, category_ids: list[str]) -> list
     return list(db.session.scalars(query))
 
 
-def update_uncorrected_fields(plant: PlantRecord, columns: dict[str, Any]) -> None:
-    corrected_names = db.session.scalars(select(Correction.field).filter_by(plant_id=plant.id))
-    for name in columns.keys() - set(corrected_names):
-        setattr(plant, name, columns[name])
+def update_fields(plant: PlantRecord, columns: dict[str, Any]) -> None:
+    corrected_names = set(db.session.scalars(select(Correction.field).filter_by(plant_id=plant.id)))
+    for name, value in columns.items():
+        if name in corrected_names:
+            replace_original_value(name, value, plant_id=plant.id)
+        else:
+            setattr(plant, name, value)
     refresh_plant_search(plant)
