@@ -14,6 +14,7 @@ from vereda.indices.commands import indices_commands
 # Modules that define tables or tasks, imported so that Alembic and Celery know them.
 MODULE_NAMES = [
     "vereda.accounts.models",
+    "vereda.accounts.passwords",
     "vereda.corrections.models",
     "vereda.deletion.models",
     "vereda.deletion.tasks",

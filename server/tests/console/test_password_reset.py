@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 import pytest
+from kombu.exceptions import OperationalError
 
 from tests.support.browser import find_link, is_signed_in, read_text
 from tests.support.phone import create_phone
@@ -16,6 +19,11 @@ def request_reset(client, email, **options):
 def reset_link(client, admin, outbox):
     request_reset(client, admin.email)
     return find_link(outbox[0])
+
+
+@pytest.fixture
+def queue_outage(monkeypatch):
+    monkeypatch.setattr(passwords.send_reset_link, "delay", Mock(side_effect=OperationalError))
 
 
 def test_link_sets_the_new_password(client, admin, reset_link):
@@ -61,6 +69,33 @@ def test_request_for_an_unknown_email_looks_the_same_and_sends_nothing(client, o
 
     assert "a link is on its way" in read_text(response)
     assert outbox == []
+
+
+def test_mail_is_in_the_language_of_the_page(client, admin, outbox):
+    request_reset(client, admin.email, query_string={"language": "pt"})
+
+    assert "senha" in outbox[0].subject
+
+
+@pytest.mark.parametrize("has_account", [True, False])
+def test_request_says_that_no_mail_is_sent_when_the_queue_is_down(
+    client, admin, queue_outage, has_account
+):
+    response = request_reset(client, admin.email if has_account else "nobody@example.org")
+
+    assert "cannot send mail right now" in read_text(response)
+
+
+def test_requests_during_a_queue_outage_do_not_count_towards_the_limit(client, admin, queue_outage):
+    statuses = {request_reset(client, admin.email).status_code for _ in range(6)}
+
+    assert statuses == {503}
+
+
+def test_sixth_request_for_an_email_within_an_hour_is_refused(client, admin):
+    statuses = [request_reset(client, admin.email).status_code for _ in range(6)]
+
+    assert statuses == [200] * 5 + [429]
 
 
 def test_link_uses_the_public_address_whatever_the_host_header(client, admin, outbox):

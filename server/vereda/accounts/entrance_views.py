@@ -6,12 +6,13 @@ from flask_babel import gettext
 from flask_login import logout_user
 
 from vereda.accounts.passwords import find_user_by_reset_token, replace_password, send_reset_link
-from vereda.accounts.rate_limits import get_submitted_email, limit_failed_sign_ins
-from vereda.accounts.service import authenticate_user, find_user
+from vereda.accounts.rate_limits import limit_failed_sign_ins, limit_reset_requests
+from vereda.accounts.service import authenticate_user
 from vereda.accounts.web_forms import EmailForm, NewPasswordForm, SignInForm
 from vereda.accounts.web_sessions import start_web_session
+from vereda.console.i18n import get_language
 from vereda.database import db
-from vereda.extensions import limiter
+from vereda.task_queue import enqueue_task
 
 blueprint = Blueprint("entrance", __name__, url_prefix="/console")
 
@@ -42,14 +43,14 @@ def sign_out() -> ResponseReturnValue:
 
 
 @blueprint.route("/forgot-password", methods=["GET", "POST"])
-@limiter.limit("5 per hour", key_func=get_submitted_email, methods=["POST"])
-def request_password_reset() -> str:
+@limit_reset_requests
+def request_password_reset() -> ResponseReturnValue:
     form = EmailForm()
-    is_sent = form.validate_on_submit()
-    # The page is the same for an unknown email, so it reveals no account.
-    if is_sent and (user := find_user(form.email.data)):
-        send_reset_link(user)
-    return render_template("accounts/forgot_password.html", form=form, is_sent=is_sent)
+    if not form.validate_on_submit():
+        return render_template("accounts/forgot_password.html", form=form)
+    if not enqueue_task(send_reset_link, form.email.data, get_language()):
+        return render_template("accounts/forgot_password.html", form=form, has_failed=True), 503
+    return render_template("accounts/forgot_password.html", form=form, is_sent=True)
 
 
 @blueprint.route("/reset-password/<token>", methods=["GET", "POST"])

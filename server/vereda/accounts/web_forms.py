@@ -47,7 +47,7 @@ class SignInForm(FlaskForm):
 
 
 class EmailForm(FlaskForm):
-    email = EmailField(lazy_gettext("Email"), [REQUIRED], filters=[clean_text])
+    email = create_email_field()
 
 
 class NewPasswordForm(FlaskForm):

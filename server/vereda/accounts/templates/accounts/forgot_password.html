@@ -6,7 +6,11 @@
   {% if is_sent %}
     {{ ui.notice(_("If %(email)s has an account, a link is on its way. It works for one hour.", email=form.email.data), "success") }}
   {% else %}
-    <p class="muted">{{ _("We will email you a link to choose a new password.") }}</p>
+    {% if has_failed %}
+      {{ ui.notice(_("The server cannot send mail right now. Try again in a few minutes."), "danger") }}
+    {% else %}
+      <p class="muted">{{ _("We will email you a link to choose a new password.") }}</p>
+    {% endif %}
     <form class="stack" method="post" novalidate>
       {{ ui.csrf_input() }}
       {{ fields.input(form.email, autocomplete="username", autocapitalize="none") }}
