@@ -83,6 +83,7 @@ def test_sending_succeeds_while_redis_refuses_connections(app, send_interview, m
         redis_app = Flask(__name__)
         redis_app.config["REDIS_URL"] = f"redis://127.0.0.1:{closed_port.getsockname()[1]}"
         init_live_updates(redis_app)
-        monkeypatch.setitem(app.extensions, "socketio", redis_app.extensions["socketio"])
+        publisher = redis_app.extensions["live_publisher"]
+        monkeypatch.setitem(app.extensions, "live_publisher", publisher)
 
         assert send_interview().status_code == 200

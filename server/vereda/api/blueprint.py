@@ -2,6 +2,7 @@
 
 import json
 from collections import defaultdict
+from functools import partial
 from typing import Any
 
 from flask import Request, request
@@ -15,6 +16,8 @@ from vereda.api.schemas import ErrorSchema
 from vereda.config import MEBIBYTE
 
 MAX_BODY_SIZE = 8 * MEBIBYTE
+# Parsed JSON can take 40 times the size of its text, and public routes parse it for anyone.
+MAX_PUBLIC_BODY_SIZE = 16 * 1024
 
 
 class JsonBodyParser(FlaskParser):
@@ -33,7 +36,8 @@ class ApiBlueprint(Blueprint):
 
     def __init__(self, name: str, *, description: str, is_public: bool = False) -> None:
         super().__init__(f"{name}_api", __name__, description=description)
-        self.before_request(read_body)
+        max_size = MAX_PUBLIC_BODY_SIZE if is_public else MAX_BODY_SIZE
+        self.before_request(partial(read_body, max_size))
         if not is_public:
             self.before_request(authenticate_request)
 
@@ -50,12 +54,12 @@ class ApiBlueprint(Blueprint):
         return self.doc(responses=responses)
 
 
-def read_body() -> None:
+def read_body(max_size: int) -> None:
     """Read the whole body before any other work.
 
     A slow upload then holds no database connection, and a refusal reaches the phone as a
     response and not as a connection reset.
     """
     # The application's MAX_CONTENT_LENGTH bounds this read.
-    if len(request.get_data()) > MAX_BODY_SIZE:
-        raise ApiError("too_large", f"body exceeds the limit of {MAX_BODY_SIZE} bytes")
+    if len(request.get_data()) > max_size:
+        raise ApiError("too_large", f"body exceeds the limit of {max_size} bytes")

@@ -7,20 +7,23 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room
-from socketio import RedisManager
+from socketio import Manager, RedisManager
 
 from vereda.console.access import get_user
 from vereda.database import db
 from vereda.projects.models import Membership
 from vereda.signals import item_received
 
-# A phone's request publishes the event, so an unreachable Redis must not hold it up.
-REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_keepalive": True}
+NAMESPACE = "/"
+# The subscriber waits for events indefinitely, so it cannot have a read timeout.
+SUBSCRIBER_OPTIONS = {"socket_connect_timeout": 0.5, "socket_keepalive": True}
+# A phone's request publishes the event, so a Redis that does not answer must not block it.
+PUBLISHER_OPTIONS = {**SUBSCRIBER_OPTIONS, "socket_timeout": 0.5}
 
 
-def get_socketio() -> SocketIO:
-    socketio: SocketIO = current_app.extensions["socketio"]
-    return socketio
+def get_publisher() -> Manager:
+    publisher: Manager = current_app.extensions["live_publisher"]
+    return publisher
 
 
 def get_admin_room(project_id: UUID) -> str:
@@ -50,18 +53,24 @@ def join_project_room(auth: object = None) -> bool:
 
 def announce_arrival(_sender: Flask, *, project_id: UUID, author_id: UUID, **_item: object) -> None:
     rooms = [get_admin_room(project_id), get_author_room(project_id, author_id)]
-    get_socketio().emit("arrival", to=rooms)
+    get_publisher().emit("arrival", (), NAMESPACE, to=rooms)
 
 
 def reset_admin_room(project_id: UUID) -> None:
     """Empty the room after a change of roles. Pages reconnect, which checks their access again."""
-    get_socketio().emit("access_changed", to=get_admin_room(project_id))
-    get_socketio().close_room(get_admin_room(project_id))
+    get_publisher().emit("access_changed", (), NAMESPACE, to=get_admin_room(project_id))
+    get_publisher().close_room(get_admin_room(project_id), NAMESPACE)
 
 
 def init_live_updates(app: Flask) -> None:
-    redis_url = app.config["REDIS_URL"]
-    manager = RedisManager(redis_url, redis_options=REDIS_OPTIONS) if redis_url else None
-    socketio = SocketIO(app, async_mode="threading", client_manager=manager)
+    subscriber: Manager
+    publisher: Manager
+    if redis_url := app.config["REDIS_URL"]:
+        subscriber = RedisManager(redis_url, redis_options=SUBSCRIBER_OPTIONS)
+        publisher = RedisManager(redis_url, write_only=True, redis_options=PUBLISHER_OPTIONS)
+    else:
+        subscriber = publisher = Manager()
+    app.extensions["live_publisher"] = publisher
+    socketio = SocketIO(app, async_mode="threading", client_manager=subscriber)
     socketio.on_event("connect", join_project_room)
     item_received.connect(announce_arrival, app)
