@@ -13,28 +13,8 @@ import {
   queryDatabase,
 } from '../../scripts/support/postgres';
 import { waitForHealth } from '../../scripts/support/waitForHealth';
+import { copyDatabase, dropDatabase } from './databases';
 import { waitUntil } from './waitUntil';
-
-const runAdminStatement = sql => queryDatabase('postgres', sql);
-
-const dropDatabase = name =>
-  runAdminStatement(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
-
-const allowConnections = (name, isAllowed) =>
-  runAdminStatement(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);
-
-// PostgreSQL copies only a database that nobody is connected to.
-const copyDatabase = async (sourceName, targetName) => {
-  await dropDatabase(targetName);
-  await allowConnections(sourceName, false);
-  await runAdminStatement(
-    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${sourceName}'`,
-  );
-  await runAdminStatement(
-    `CREATE DATABASE ${targetName} TEMPLATE ${sourceName}`,
-  );
-  await allowConnections(sourceName, true);
-};
 
 const isMediaProcessed = async databaseName => {
   const sql = 'SELECT id FROM media_files WHERE processed_at IS NULL';
