@@ -2,6 +2,7 @@
 const {
   checkChromium,
   checkPostgres,
+  checkPrograms,
   checkServerPackages,
   checkVariables,
 } = require('./support/prerequisites');
@@ -12,11 +13,26 @@ const INTEGRATION_VARIABLES = [
   'S3_ACCESS_KEY_ID',
   'S3_SECRET_ACCESS_KEY',
 ];
+const INTEGRATION_PROGRAMS = [
+  'initdb',
+  'minio',
+  'nginx',
+  'openssl',
+  'pg_dump',
+  'pg_isready',
+  'pg_restore',
+  'postgres',
+  'prlimit',
+  'rclone',
+  'redis-server',
+  'setsid',
+];
 
 const CHECKS_BY_NAME = {
   chromium: checkChromium,
   integration: () => checkVariables(INTEGRATION_VARIABLES),
   postgres: checkPostgres,
+  programs: () => checkPrograms(INTEGRATION_PROGRAMS),
   python: checkServerPackages,
 };
 

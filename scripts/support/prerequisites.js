@@ -68,10 +68,22 @@ const checkVariables = names => {
   }
 };
 
+const checkPrograms = names => {
+  const missingNames = names.filter(
+    name => !which.sync(name, { nothrow: true }),
+  );
+  if (missingNames.length > 0) {
+    throw new Error(
+      `Put ${missingNames.join(', ')} on PATH; see docs/development.md.`,
+    );
+  }
+};
+
 module.exports = {
   checkChromium,
   checkPortIsFree,
   checkPostgres,
+  checkPrograms,
   checkServerPackages,
   checkVariables,
   findChromium,
