@@ -7,28 +7,37 @@ import Touchable from '../../../Controls/Touchable';
 import useLabel from '../../../Hooks/useLabel';
 import useStyles from '../../../Hooks/useStyles';
 import { SIZES, SPACING } from '../../../Themes/metrics';
+import { splitSectionText } from './questionRows';
 
 const SectionHeading = ({ section, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const getLabel = useLabel();
+  const { title, note } = splitSectionText(getLabel(section));
 
   return (
-    <Touchable
-      accessibilityHint={t('interview.sections.title')}
-      onPress={onPress}
-      style={styles.heading}
-    >
-      <Text
-        variant="title"
-        color="primary"
-        maxFontSizeMultiplier={1.6}
-        style={styles.title}
+    <>
+      <Touchable
+        accessibilityHint={t('interview.sections.title')}
+        onPress={onPress}
+        style={styles.heading}
       >
-        {getLabel(section)}
-      </Text>
-      <Icon name="format-list-bulleted" size={22} color="primary" />
-    </Touchable>
+        <Text
+          variant="title"
+          color="primary"
+          maxFontSizeMultiplier={1.6}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Icon name="format-list-bulleted" size={22} color="primary" />
+      </Touchable>
+      {note !== '' && (
+        <Text color="muted" style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </>
   );
 };
 
@@ -46,6 +55,7 @@ const createStyles = palette =>
       borderBottomColor: palette.border,
     },
     title: { flex: 1 },
+    note: { marginTop: SPACING.sm },
   });
 
 export default SectionHeading;

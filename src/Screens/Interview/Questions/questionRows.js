@@ -16,3 +16,9 @@ export const listQuestionRows = (questions, visibleQuestionIds) => {
   }
   return rows;
 };
+
+/** The first line of a section's text is its title; further lines introduce it. */
+export const splitSectionText = text => {
+  const [title, ...noteLines] = text.split('\n');
+  return { title, note: noteLines.join('\n').trim() };
+};

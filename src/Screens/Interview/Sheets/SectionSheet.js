@@ -7,13 +7,14 @@ import Sheet from '../../../Controls/Sheet';
 import { isAnswered } from '../../../Core/Forms/answerValues';
 import useLabel from '../../../Hooks/useLabel';
 import useSheetChoice from '../../../Hooks/useSheetChoice';
+import { splitSectionText } from '../Questions/questionRows';
 
 const listSections = (rows, values) => {
   const sections = [];
   for (const { question, section } of rows) {
     if (section) {
       sections.push({
-        title: section,
+        text: section,
         firstQuestionId: question.id,
         answered: 0,
         total: 0,
@@ -42,12 +43,12 @@ const SectionSheet = ({ rows, onClose }) => {
       onClose={handleClose}
     >
       {listSections(rows, values).map(
-        ({ title, firstQuestionId, answered, total }) => (
+        ({ text, firstQuestionId, answered, total }) => (
           <ActionRow
             key={firstQuestionId}
             icon={answered === total ? 'check-circle' : 'circle-outline'}
             color={answered === total ? 'primary' : 'text'}
-            title={getLabel(title)}
+            title={splitSectionText(getLabel(text)).title}
             description={t('interview.progress', { answered, total })}
             right={<Icon name="chevron-right" color="muted" />}
             onPress={() => chooseValue(firstQuestionId)}
