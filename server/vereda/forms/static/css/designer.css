@@ -71,7 +71,8 @@
 .question-list > li:last-child {
   margin-bottom: 0;
 }
-.question-row {
+/* In a long form, rows out of view are not laid out. */
+.question-row:nth-child(n + 50) {
   contain-intrinsic-block-size: auto 52px;
   content-visibility: auto;
 }

@@ -152,6 +152,8 @@
   display: flex;
   align-items: center;
   padding-block: 3px;
+}
+.option:nth-child(n + 50) {
   contain-intrinsic-block-size: auto 48px;
   content-visibility: auto;
 }
@@ -213,7 +215,6 @@
   }
   .option {
     padding-block: 8px;
-    contain-intrinsic-block-size: auto 156px;
   }
   .option-fields {
     grid-template-columns: minmax(0, 1fr);
