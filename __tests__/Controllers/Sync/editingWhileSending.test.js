@@ -99,3 +99,14 @@ describe('editing while sending', () => {
     expect(phone.server.getRequests(/media/)).toEqual([]);
   });
 });
+
+describe('deleting while sending', () => {
+  it('does not complete an upload whose last part was in flight', async () => {
+    const phone = await createSignedInPhone();
+    const id = await captureInterview(phone, { audioSeconds: 3 });
+    const finishRequest = await sendUntilRequest(phone, /^PUT/);
+    await phone.controllers.interviews.deleteInterview(id);
+    await finishRequest();
+    expect(phone.server.getMedia()).toEqual([]);
+  });
+});

@@ -83,7 +83,7 @@ export const createMediaJob = ({
     reportProgress(part.length);
   };
 
-  /** Resolves to false if the upload was suspended between two parts. */
+  /** Resolves to false if media sending stopped, or the owner was opened or deleted. */
   const sendMissingParts = async (job, mediaFile, upload, context) => {
     const missingParts = listParts(mediaFile.bytes).filter(
       part => !upload.partsDone.includes(part.partNumber),
@@ -103,7 +103,7 @@ export const createMediaJob = ({
         await resetJobAttempts(executor, job.id);
       });
     }
-    return true;
+    return isOwnerClosed(database, mediaFile);
   };
 
   /** The file of an open item stays; the job confirms it again after the close. */
