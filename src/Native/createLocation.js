@@ -1,10 +1,6 @@
 import Geolocation from 'react-native-geolocation-service';
 
-const POSITION_UNAVAILABLE = 2;
-// A request that fails sooner never searched: location services are off.
-const MIN_SEARCH_MS = 1000;
-
-const requestPosition = timeoutMs =>
+const getPosition = ({ timeoutMs }) =>
   new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
       ({ coords, timestamp }) =>
@@ -26,23 +22,5 @@ const requestPosition = timeoutMs =>
       },
     );
   });
-
-/** iOS ends a search before `timeoutMs`, so the remaining time gets another. */
-const getPosition = async ({ timeoutMs }) => {
-  const startedAt = Date.now();
-  try {
-    return await requestPosition(timeoutMs);
-  } catch (error) {
-    const elapsedMs = Date.now() - startedAt;
-    const hasEndedEarly =
-      error.code === POSITION_UNAVAILABLE &&
-      elapsedMs >= MIN_SEARCH_MS &&
-      elapsedMs < timeoutMs;
-    if (!hasEndedEarly) {
-      throw error;
-    }
-    return getPosition({ timeoutMs: timeoutMs - elapsedMs });
-  }
-};
 
 export const createLocation = () => ({ getPosition });
