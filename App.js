@@ -21,9 +21,6 @@ const App = ({ services }) => {
 
   useEffect(() => {
     app.controllers.launch.start();
-    return () => {
-      app.controllers.launch.stop();
-    };
   }, [app]);
 
   return (

@@ -5,6 +5,7 @@ import {
   createSignedInPhone,
   listMediaFilePaths,
   setOnline,
+  startInterview,
 } from '../support/fieldWork';
 
 const createPhoneWithInterview = async () => {
@@ -91,5 +92,45 @@ describe('launch', () => {
     expect(await phone.device.secureStorage.listNames()).toEqual([
       'databaseKey',
     ]);
+  });
+});
+
+describe('launch with a readable key and unreadable tokens', () => {
+  const launchWithUnreadableTokens = async () => {
+    const phone = await createPhoneWithInterview();
+    const { secureStorage } = phone.device;
+    jest
+      .spyOn(secureStorage, 'getItem')
+      .mockResolvedValueOnce(await secureStorage.getItem('databaseKey'))
+      .mockRejectedValueOnce(new Error('Decryption failed'));
+    await phone.relaunch();
+    return phone;
+  };
+
+  it('opens the data and asks for a new sign-in', async () => {
+    const phone = await launchWithUnreadableTokens();
+    expect(phone.getState()).toMatchObject({
+      launch: { status: 'ready' },
+      session: { isExpired: true },
+    });
+  });
+
+  it('keeps the tokens for the next launch', async () => {
+    const phone = await launchWithUnreadableTokens();
+    await phone.relaunch();
+    expect(phone.getState().session.isExpired).toBe(false);
+  });
+});
+
+describe('launch after a kill in an interview', () => {
+  it('offers the interview to a remount only until it is closed', async () => {
+    const phone = await createSignedInPhone();
+    const id = await startInterview(phone);
+    await phone.relaunch();
+    expect(phone.getState().launch.resumeInterviewId).toBe(id);
+
+    await phone.controllers.interviewEditor.openInterview(id);
+    await phone.controllers.interviewEditor.closeInterview(id);
+    expect(phone.getState().launch.resumeInterviewId).toBeNull();
   });
 });

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import App from '../../App';
 import {
   captureInterview,
   createSignedInPhone,
+  setOnline,
   startInterview,
 } from '../support/fieldWork';
 import { press, renderApp, renderSignedInApp } from '../support/renderApp';
@@ -74,4 +76,17 @@ test('a rendering error offers a way back to the tabs', async () => {
     await screen.findByText('No interviews on this phone yet.'),
   ).toBeOnTheScreen();
   expect(logError).toHaveBeenCalled();
+});
+
+test('the app follows the network when Android unmounts the previous activity late', async () => {
+  const phone = await renderSignedInApp();
+  const unmountPreviousActivity = screen.unmount;
+  render(<App services={phone.services} />);
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await screen.findByText('No interviews on this phone yet.');
+
+  unmountPreviousActivity();
+  await setOnline(phone, false);
+
+  expect(phone.store.getState().sync.isOnline).toBe(false);
 });

@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DARK_PALETTE } from '../../src/Themes/palettes';
 import { RESEARCHER } from '../support/accounts';
 import { captureInterview, setOnline } from '../support/fieldWork';
-import { press, renderSignedInApp } from '../support/renderApp';
+import { press, renderSignedInApp, waitForAbsence } from '../support/renderApp';
 
 const openSettings = async () => {
   const phone = await renderSignedInApp();
@@ -73,4 +73,20 @@ test('signing out without unsent items returns to sign-in', async () => {
   expect(
     await screen.findByRole('button', { name: 'Sign in' }),
   ).toBeOnTheScreen();
+});
+
+test('changing the server address opens the sign-in page at that address', async () => {
+  const { device } = await openSettings();
+
+  await press('Change server address');
+  fireEvent.changeText(
+    await screen.findByLabelText('Server address'),
+    'nuevo.example.org',
+  );
+  await press('Use this server');
+
+  await waitForAbsence('Use this server');
+  expect(device.links.getBrowserUrls().at(-1)).toMatch(
+    'https://nuevo.example.org/auth/sign-in',
+  );
 });

@@ -19,34 +19,16 @@ export const createLaunchController = ({
   sync,
 }) => {
   const mutex = new Mutex();
-  let isDataLoaded = false;
-  let subscriptions = [];
 
   const setStatus = status => store.dispatch(updateLaunch({ status }));
+
+  const isReady = () => store.getState().launch.status === 'ready';
 
   /** Closes what a kill left open, except the interview to resume. */
   const recoverItems = async () => {
     await media.recoverMedia();
     await plantEditor.closeAbandonedPlants();
     await interviewEditor.closeAbandonedInterviews();
-  };
-
-  /** Resolves to the launch status; rejects if the database cannot be opened. */
-  const loadData = async () => {
-    const keyHex = await keyStore.loadKeyHex().catch(() => undefined);
-    if (!keyHex) {
-      return keyHex === null ? 'keyMissing' : 'keystoreUnavailable';
-    }
-    await database.open(keyHex);
-    await settings.loadSettings();
-    await forms.loadFormsStatus();
-    try {
-      await session.loadSession();
-    } catch {
-      return 'keystoreUnavailable';
-    }
-    await recoverItems();
-    return 'ready';
   };
 
   const handleLifecycleChange = isForeground =>
@@ -56,68 +38,75 @@ export const createLaunchController = ({
     store.dispatch(setNetworkStatus(status));
   };
 
-  const subscribe = async () => {
-    handleNetworkChange(await services.network.getStatus());
-    subscriptions = [
-      services.network.addListener(handleNetworkChange),
-      services.lifecycle.addListener(handleLifecycleChange),
-      services.links.addListener(session.handleLink),
-      sync.startAutomaticSending(),
-    ];
+  // These last as long as the process, as a recording does. Android can unmount
+  // the previous activity's screens after it has mounted the next one's.
+  const addListeners = () => {
+    services.network.addListener(handleNetworkChange);
+    services.lifecycle.addListener(handleLifecycleChange);
+    services.links.addListener(session.handleLink);
+    sync.startAutomaticSending();
   };
 
-  const unsubscribe = () => {
-    subscriptions.forEach(removeSubscription => removeSubscription());
-    subscriptions = [];
-  };
-
-  const open = async () => {
-    unsubscribe();
-    setStatus('opening');
-    if (!isDataLoaded) {
-      const status = await loadData().catch(() => 'failed');
-      if (status !== 'ready') {
-        await database.close();
-        setStatus(status);
-        return;
-      }
-      isDataLoaded = true;
-    }
-    await subscribe();
+  const loadData = async keyHex => {
+    await database.open(keyHex);
+    await settings.loadSettings();
+    await forms.loadFormsStatus();
+    await session.loadSession();
+    await recoverItems();
     const [resumeInterviewId = null] = await listOpenOwnerIds(
       database,
       'interview',
     );
+    handleNetworkChange(await services.network.getStatus());
+    addListeners();
     store.dispatch(updateLaunch({ status: 'ready', resumeInterviewId }));
   };
 
-  /** Also retries a failed launch, and follows `stop` when Android remounts the app. */
-  const start = async () => {
-    if (!isDataLoaded) {
-      settings.applyDeviceLanguage();
+  const openData = async () => {
+    settings.applyDeviceLanguage();
+    setStatus('opening');
+    const keyHex = await keyStore.loadKeyHex().catch(() => undefined);
+    if (!keyHex) {
+      setStatus(keyHex === null ? 'keyMissing' : 'keystoreUnavailable');
+      return;
     }
-    await mutex.runExclusive(open).catch(() => setStatus('failed'));
+    try {
+      await loadData(keyHex);
+    } catch {
+      await database.close().catch(() => {});
+      setStatus('failed');
+    }
+  };
+
+  const handleInitialLink = async () => {
     const initialUrl = await services.links.getInitialUrl().catch(() => null);
-    if (isDataLoaded && initialUrl) {
+    if (initialUrl) {
       await session.handleLink(initialUrl);
     }
   };
 
-  /** The database stays open, because a recording outlives the screens. */
-  const stop = () =>
-    mutex.runExclusive(async () => {
-      unsubscribe();
-      await autosaver.flush();
+  /** Runs at each mount and retry; the data is opened once per process. */
+  const start = async () => {
+    await mutex.runExclusive(async () => {
+      if (!isReady()) {
+        await openData();
+      }
     });
+    if (isReady()) {
+      await handleInitialLink();
+      // This lists every media file, so the screens do not wait for it.
+      await media.removeOrphanFiles();
+    }
+  };
 
   /** Deletes data that cannot be opened. Recovery then removes its media files. */
   const resetData = async () => {
-    if (!isDataLoaded) {
+    if (!isReady()) {
       await services.database.remove();
       await keyStore.removeKey();
       await start();
     }
   };
 
-  return { start, stop, resetData };
+  return { start, resetData };
 };

@@ -70,7 +70,7 @@ test('recording continues while the app is remounted', async () => {
   await phone.controllers.recording.startRecording(owner);
   await device.clock.advance(3000);
 
-  await phone.controllers.launch.stop();
+  await phone.controllers.interviewEditor.closeInterview();
   await device.clock.advance(1000);
   await phone.controllers.launch.start();
   await device.clock.advance(2000);

@@ -4,13 +4,14 @@ import {
   findAccount,
   saveAccount,
 } from '../../Core/Database/accountRepository';
-import { countUnsent } from '../../Core/Database/outboxRepository';
+import { countItems } from '../../Core/Database/outboxRepository';
+import { saveSetting } from '../../Core/Database/settingRepository';
 import { updateSession } from '../../Redux/sessionSlice';
 
-const isSameAccount = (first, second) =>
-  first?.userId === second?.userId && first?.serverUrl === second?.serverUrl;
+// User ids are UUIDs, so they identify an account also when its server has moved.
+const isSameAccount = (first, second) => first?.userId === second?.userId;
 
-/** Keeps the rule that the phone's data belongs to one account on one server. */
+/** Keeps the rule that the phone's data belongs to one account. */
 export const createAccountController = ({
   store,
   database,
@@ -37,13 +38,18 @@ export const createAccountController = ({
       await credentials.removeSession();
     });
 
-  const loadAccount = async () => {
-    const account = await findAccount(database);
+  const loadOwnSession = async account => {
     await credentials.loadSession();
     // Keystore entries outlive an uninstall on iOS, and an interrupted sign-out.
     if (!isSameAccount(account, credentials.findSession())) {
       await credentials.removeSession();
     }
+  };
+
+  const loadAccount = async () => {
+    const account = await findAccount(database);
+    // Unreadable tokens must not lock the data away: a new sign-in replaces them.
+    await loadOwnSession(account).catch(() => {});
     const isExpired = account !== null && credentials.findSession() === null;
     store.dispatch(updateSession({ account, isExpired }));
   };
@@ -53,8 +59,7 @@ export const createAccountController = ({
     const previousAccount = await findAccount(database);
     const isReturning = isSameAccount(previousAccount, session);
     if (previousAccount && !isReturning) {
-      const { itemCount } = await countUnsent(database);
-      if (itemCount > 0) {
+      if ((await countItems(database)) > 0) {
         await revokeQuietly(session);
         return false;
       }
@@ -66,8 +71,11 @@ export const createAccountController = ({
     }
     const { userId, displayName, serverUrl } = session;
     const account = { userId, displayName, serverUrl };
-    await database.transaction(executor => saveAccount(executor, account));
-    store.dispatch(updateSession({ account, isExpired: false }));
+    await database.transaction(async executor => {
+      await saveAccount(executor, account);
+      await saveSetting(executor, 'serverUrl', serverUrl);
+    });
+    store.dispatch(updateSession({ account, serverUrl, isExpired: false }));
     return true;
   };
 

@@ -10,21 +10,14 @@ export const createServerAddressController = ({
   store,
   database,
 }) => {
-  const isSignedIn = () => store.getState().session.account !== null;
-
   const loadServerUrl = async () => {
     const serverUrl =
-      store.getState().session.account?.serverUrl ??
-      (await findSetting(database, 'serverUrl')) ??
-      config.defaultServerUrl;
+      (await findSetting(database, 'serverUrl')) ?? config.defaultServerUrl;
     store.dispatch(updateSession({ serverUrl }));
   };
 
-  /** Resolves to null, or to 'invalid', 'insecure' or 'signedIn'. */
+  /** Sets where to sign in. Resolves to null, or to 'invalid' or 'insecure'. */
   const changeServerUrl = async text => {
-    if (isSignedIn()) {
-      return 'signedIn';
-    }
     const { serverUrl, error } = parseServerUrl(text, config);
     if (error) {
       return error;
@@ -45,7 +38,7 @@ export const createServerAddressController = ({
   /** Anyone can write such a link, so the address waits for the user's confirmation. */
   const proposeServerUrl = text => {
     const { serverUrl } = parseServerUrl(text, config);
-    if (serverUrl && !isSignedIn()) {
+    if (serverUrl && store.getState().session.account === null) {
       store.dispatch(updateSession({ proposedServerUrl: serverUrl }));
     }
   };

@@ -26,6 +26,7 @@ export const createSessionController = dependencies => {
     loadSession,
     handleLink,
     signIn: signIn.signIn,
+    signInAtAddress: signIn.signInAtAddress,
     cancelSignIn: signIn.cancelSignIn,
     signOut: account.signOut,
     changeServerUrl: serverAddress.changeServerUrl,

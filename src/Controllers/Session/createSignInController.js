@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { buildSignInUrl, checkHealth, refreshTokens } from '../../API/authApi';
 import { TransientError } from '../../API/errors';
+import { parseServerUrl } from '../../Core/serverUrl';
 import { updateSession } from '../../Redux/sessionSlice';
 import { computeCodeChallenge, createRandomToken } from './pkce';
 
@@ -37,7 +38,7 @@ export const createSignInController = ({
     );
   };
 
-  const signIn = async () => {
+  const startSignIn = async serverUrl => {
     const { session, sync } = store.getState();
     if (session.signInStatus === 'checking') {
       return;
@@ -48,11 +49,26 @@ export const createSignInController = ({
     }
     setStatus('checking');
     try {
-      await checkHealth(httpClient, session.serverUrl);
-      await openSignInPage(session.serverUrl);
+      await checkHealth(httpClient, serverUrl);
+      await openSignInPage(serverUrl);
     } catch (error) {
       setStatus(error instanceof TransientError ? 'offline' : 'failed');
     }
+  };
+
+  const signIn = () => startSignIn(store.getState().session.serverUrl);
+
+  /**
+   * For a server that has moved; the current address stays in use until this
+   * sign-in succeeds. Resolves to null, or to 'invalid' or 'insecure'.
+   */
+  const signInAtAddress = async text => {
+    const { serverUrl, error } = parseServerUrl(text, config);
+    if (error) {
+      return error;
+    }
+    await startSignIn(serverUrl);
+    return null;
   };
 
   const cancelSignIn = async () => {
@@ -86,5 +102,5 @@ export const createSignInController = ({
       }
     });
 
-  return { signIn, cancelSignIn, completeSignIn };
+  return { signIn, signInAtAddress, cancelSignIn, completeSignIn };
 };

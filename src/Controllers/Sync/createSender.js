@@ -5,6 +5,7 @@ import { listConfirmedOwners } from '../../Core/Database/ownerRepository';
 import {
   findDueJob,
   findNextAttemptAt,
+  listWaitingOwnerIds,
   markJobsDue,
 } from '../../Core/Database/syncJobRepository';
 import { selectCanCallApi } from '../../Redux/sessionSlice';
@@ -43,11 +44,13 @@ export const createSender = dependencies => {
   };
 
   // Plant records first, because an interview waits for its own.
-  const deleteConfirmedItems = async () => {
+  const deleteConfirmedItems = async candidateIds => {
     for (const type of ['plant', 'interview']) {
-      if ((await listConfirmedOwners(database, type)).length > 0) {
+      const listOwners = executor =>
+        listConfirmedOwners(executor, type, candidateIds);
+      if ((await listOwners(database)).length > 0) {
         const deletedCount = await database.transaction(async executor => {
-          const owners = await listConfirmedOwners(executor, type);
+          const owners = await listOwners(executor);
           for (const owner of owners) {
             await jobQueue.deleteOwner(executor, owner);
           }
@@ -84,8 +87,10 @@ export const createSender = dependencies => {
       if (!store.getState().sync.isSending) {
         store.dispatch(startSending(await measureQueue(database)));
       }
+      // Checking every item after each job would be quadratic in the queue's length.
+      const ownerIds = await listWaitingOwnerIds(database, job);
       await runJob(job, { client, canSendMedia });
-      await deleteConfirmedItems();
+      await deleteConfirmedItems(ownerIds);
     }
   };
 
@@ -157,6 +162,5 @@ export const createSender = dependencies => {
     runAllJobs,
     abortRequest,
     runWhilePaused,
-    cancelAlarm: () => setAlarm(null),
   };
 };

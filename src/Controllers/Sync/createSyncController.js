@@ -11,17 +11,19 @@ export const createSyncController = ({ store, database, forms, sender }) => {
 
   const watchConditions = () => {
     let previousState = store.getState();
-    return store.subscribe(() => {
+    store.subscribe(() => {
       const state = store.getState();
       const couldCallApi = selectCanCallApi(previousState);
       const hasChangedNetwork = state.sync.isWifi !== previousState.sync.isWifi;
+      const hasSignedIn =
+        state.session.account !== previousState.session.account;
       const hasRecoveredFromFailedSave =
         previousState.interviewEditor.saveStatus === 'failed' &&
         state.interviewEditor.saveStatus !== 'failed';
       previousState = state;
       if (!selectCanCallApi(state)) {
         sender.abortRequest();
-      } else if (!couldCallApi || hasChangedNetwork) {
+      } else if (!couldCallApi || hasChangedNetwork || hasSignedIn) {
         resumeSending();
       } else if (hasRecoveredFromFailedSave) {
         sender.runDueJobs();
@@ -29,16 +31,10 @@ export const createSyncController = ({ store, database, forms, sender }) => {
     });
   };
 
-  /** Returns the function that stops it. */
   const startAutomaticSending = () => {
-    const stopWatchingConditions = watchConditions();
-    const stopWatchingDatabase = database.addListener(sender.runDueJobs);
+    watchConditions();
+    database.addListener(sender.runDueJobs);
     resumeSending();
-    return () => {
-      stopWatchingConditions();
-      stopWatchingDatabase();
-      sender.cancelAlarm();
-    };
   };
 
   return {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ActionRow from '../../Controls/ActionRow';
@@ -14,6 +14,8 @@ import Screen from '../../Controls/Screen';
 import ScrollContent from '../../Controls/ScrollContent';
 import SectionHeader from '../../Controls/SectionHeader';
 import SegmentedControl from '../../Controls/SegmentedControl';
+import ServerSheet from '../../Controls/ServerSheet';
+import SignInStatusBanner from '../../Controls/SignInStatusBanner';
 import useControllers from '../../Hooks/useControllers';
 import { SPACING } from '../../Themes/metrics';
 import AccountCard from './AccountCard';
@@ -24,10 +26,11 @@ const APPEARANCES = ['system', 'light', 'dark'];
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { settings, outbox } = useControllers();
+  const { settings, session, outbox } = useControllers();
   const { account, isExpired } = useSelector(state => state.session);
   const selectedAppearance = useSelector(state => state.settings.appearance);
   const [unsentCounts, setUnsentCounts] = useState(null);
+  const [isEditingServer, setIsEditingServer] = useState(false);
 
   const confirmSignOut = async () =>
     setUnsentCounts(await outbox.countUnsent());
@@ -52,7 +55,17 @@ const SettingsScreen = ({ navigation }) => {
         />
         <SectionHeader title={t('settings.onThisPhone')} />
         <PhoneCard />
-        <Card style={[styles.card, styles.signOutCard]}>
+        <View style={[styles.card, styles.server]}>
+          {!isExpired && <SignInStatusBanner />}
+          <Card style={styles.rowCard}>
+            <ActionRow
+              icon="server-network"
+              title={t('settings.moveServer.action')}
+              onPress={() => setIsEditingServer(true)}
+            />
+          </Card>
+        </View>
+        <Card style={[styles.card, styles.rowCard]}>
           <ActionRow
             icon="logout"
             color="danger"
@@ -63,6 +76,14 @@ const SettingsScreen = ({ navigation }) => {
       </ScrollContent>
       <RecordingBar />
       <BottomBar />
+      {account && isEditingServer && (
+        <ServerSheet
+          serverUrl={account.serverUrl}
+          hint={t('settings.moveServer.hint')}
+          onSave={session.signInAtAddress}
+          onClose={() => setIsEditingServer(false)}
+        />
+      )}
       {account && unsentCounts && (
         <SignOutSheet
           unsentCounts={unsentCounts}
@@ -75,7 +96,8 @@ const SettingsScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
-  signOutCard: { paddingVertical: 0 },
+  server: { gap: SPACING.md },
+  rowCard: { paddingVertical: 0 },
 });
 
 export default SettingsScreen;

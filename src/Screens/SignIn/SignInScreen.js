@@ -5,12 +5,12 @@ import { useSelector } from 'react-redux';
 
 import BrandLayout from '../../Controls/BrandLayout';
 import LanguagePicker from '../../Controls/LanguagePicker';
+import ServerSheet from '../../Controls/ServerSheet';
 import SignInButton from '../../Controls/SignInButton';
 import SignInStatusBanner from '../../Controls/SignInStatusBanner';
 import Text from '../../Controls/Text';
 import useControllers from '../../Hooks/useControllers';
 import ServerLink from './ServerLink';
-import ServerSheet from './ServerSheet';
 
 // In any other status a banner takes the room of the notes.
 const NOTE_STATUSES = ['idle', 'checking', 'downloading'];
@@ -65,6 +65,8 @@ const SignInScreen = () => {
       {isEditingServer && (
         <ServerSheet
           serverUrl={proposedServerUrl ?? serverUrl}
+          hint={t('signIn.server.hint')}
+          onSave={session.changeServerUrl}
           isProposed={proposedServerUrl !== null}
           onClose={closeServerSheet}
         />

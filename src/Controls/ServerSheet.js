@@ -2,19 +2,20 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Banner from '../../Controls/Banner';
-import Button from '../../Controls/Button';
-import Sheet from '../../Controls/Sheet';
-import TextField from '../../Controls/TextField';
-import useAction from '../../Hooks/useAction';
-import useControllers from '../../Hooks/useControllers';
-import { SPACING } from '../../Themes/metrics';
-import { formatServerUrl } from '../../Utils/formatters';
+import useAction from '../Hooks/useAction';
+import { SPACING } from '../Themes/metrics';
+import { formatServerUrl } from '../Utils/formatters';
+import Banner from './Banner';
+import Button from './Button';
+import Sheet from './Sheet';
+import TextField from './TextField';
 
-/** With `isProposed`, `serverUrl` came from a link and has yet to be confirmed. */
-const ServerSheet = ({ serverUrl, isProposed, onClose }) => {
+/**
+ * `onSave(address)` resolves to an error code or null. With `isProposed`,
+ * `serverUrl` came from a link and has yet to be confirmed.
+ */
+const ServerSheet = ({ serverUrl, hint, isProposed, onSave, onClose }) => {
   const { t } = useTranslation();
-  const { session } = useControllers();
   const sheetRef = useRef(null);
   const [address, setAddress] = useState(formatServerUrl(serverUrl));
   const [errorCode, setErrorCode] = useState(null);
@@ -26,7 +27,7 @@ const ServerSheet = ({ serverUrl, isProposed, onClose }) => {
   }, [serverUrl]);
 
   const [saveAddress] = useAction(async () => {
-    const code = await session.changeServerUrl(address);
+    const code = await onSave(address);
     setErrorCode(code);
     if (!code) {
       sheetRef.current?.hide();
@@ -47,7 +48,7 @@ const ServerSheet = ({ serverUrl, isProposed, onClose }) => {
     >
       <TextField
         label={t('signIn.server.label')}
-        hint={isProposed ? undefined : t('signIn.server.hint')}
+        hint={isProposed ? undefined : hint}
         error={errorCode && t(`signIn.server.errors.${errorCode}`)}
         value={address}
         placeholder="campo.example.org"
