@@ -105,7 +105,12 @@ const createStyles = palette =>
       paddingTop: SPACING.xs,
       paddingBottom: SPACING.md,
     },
-    body: { flex: 1 },
+    body: {
+      flex: 1,
+      marginTop: SPACING.xs,
+      borderTopWidth: 1,
+      borderTopColor: palette.border,
+    },
     footer: {
       gap: SPACING.xs,
       paddingHorizontal: SPACING.lg,

@@ -1,10 +1,7 @@
-import { Switch } from '@rneui/themed';
-import { StyleSheet, View } from 'react-native';
-
-import useTheme from '../Hooks/useTheme';
 import ActionRow from './ActionRow';
+import SwitchTrack from './SwitchTrack';
 
-/** The whole row is the target; the Switch inside only displays `value`. */
+/** The whole row is the target; the track inside only displays `value`. */
 const SwitchRow = ({
   label,
   description,
@@ -12,37 +9,19 @@ const SwitchRow = ({
   value,
   onValueChange,
   disabled = false,
-}) => {
-  const { palette } = useTheme();
-  return (
-    <ActionRow
-      accessibilityRole="switch"
-      accessibilityLabel={label}
-      accessibilityHint={description}
-      aria-checked={value}
-      disabled={disabled}
-      icon={icon}
-      title={label}
-      description={description}
-      onPress={() => onValueChange(!value)}
-      right={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            disabled={disabled}
-            focusable={false}
-            trackColor={{ false: palette.outline, true: palette.leafMedium }}
-            ios_backgroundColor={palette.outline}
-            thumbColor={palette.onHeader}
-          />
-        </View>
-      }
-    />
-  );
-};
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+}) => (
+  <ActionRow
+    accessibilityRole="switch"
+    accessibilityLabel={label}
+    accessibilityHint={description}
+    aria-checked={value}
+    disabled={disabled}
+    icon={icon}
+    title={label}
+    description={description}
+    onPress={() => onValueChange(!value)}
+    right={<SwitchTrack isOn={value} disabled={disabled} />}
+  />
+);
 
 export default SwitchRow;

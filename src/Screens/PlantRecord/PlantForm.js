@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   name: {
     fontFamily: TYPOGRAPHY.plantName.fontFamily,

@@ -107,8 +107,7 @@ const OptionSheet = ({ question, value, onChange, onClose }) => {
 const styles = StyleSheet.create({
   search: {
     marginHorizontal: SPACING.lg,
-    marginTop: SPACING.xs,
-    marginBottom: SPACING.md,
+    marginVertical: SPACING.md,
   },
   list: { paddingHorizontal: SPACING.lg },
   option: { marginBottom: SPACING.sm },
