@@ -134,3 +134,20 @@ describe('launch after a kill in an interview', () => {
     expect(phone.getState().launch.resumeInterviewId).toBeNull();
   });
 });
+
+describe('returning to the foreground', () => {
+  it('detects a connection that returned without an event', async () => {
+    const phone = await createSignedInPhone();
+    const { network, lifecycle, clock } = phone.device;
+    await setOnline(phone, false);
+    lifecycle.setForeground(false);
+    jest
+      .spyOn(network, 'getStatus')
+      .mockResolvedValue({ isConnected: true, isWifi: true });
+
+    lifecycle.setForeground(true);
+    await clock.advance(0);
+
+    expect(phone.getState().sync.isOnline).toBe(true);
+  });
+});

@@ -20,7 +20,7 @@ test.each([
 ])(
   'getStatus converts type %s with isConnected %p',
   async (type, isConnected, expected) => {
-    NetInfo.fetch.mockResolvedValueOnce({
+    NetInfo.refresh.mockResolvedValueOnce({
       type,
       isConnected,
       isInternetReachable: false,

@@ -31,11 +31,22 @@ export const createLaunchController = ({
     await interviewEditor.closeAbandonedInterviews();
   };
 
-  const handleLifecycleChange = isForeground =>
-    isForeground ? sync.resumeSending() : autosaver.flush();
-
   const handleNetworkChange = status => {
     store.dispatch(setNetworkStatus(status));
+  };
+
+  /** Never rejects: a status that cannot be read keeps its previous value. */
+  const refreshNetworkStatus = () =>
+    services.network.getStatus().then(handleNetworkChange, () => {});
+
+  const handleLifecycleChange = async isForeground => {
+    if (isForeground) {
+      // iOS reports no network change that happened in the background.
+      await refreshNetworkStatus();
+      await sync.resumeSending();
+    } else {
+      await autosaver.flush();
+    }
   };
 
   // These last as long as the process, as a recording does. Android can unmount
@@ -57,7 +68,7 @@ export const createLaunchController = ({
       database,
       'interview',
     );
-    handleNetworkChange(await services.network.getStatus());
+    await refreshNetworkStatus();
     addListeners();
     store.dispatch(updateLaunch({ status: 'ready', resumeInterviewId }));
   };

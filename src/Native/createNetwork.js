@@ -12,7 +12,8 @@ export const createNetwork = () => {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    getStatus: async () => convertState(await NetInfo.fetch()),
+    // fetch() would return the state of the last event.
+    getStatus: async () => convertState(await NetInfo.refresh()),
     addListener: listener =>
       NetInfo.addEventListener(state => listener(convertState(state))),
     httpAdapter: 'xhr',
