@@ -28,6 +28,17 @@ describe('forms', () => {
     expect(server.getRequests(/forms$/)).toHaveLength(requestCount);
   });
 
+  it('replaces an unused version whose number a restored server has reused', async () => {
+    const phone = await createSignedInPhone();
+    const title = { en: 'Published again after the restore' };
+    const form = { ...phone.server.getForm(MEDICINAL_FORM.id), title };
+    phone.server.failRequest(`GET /projects/${PROJECT.id}/forms`, 200, [form]);
+    await phone.controllers.forms.refreshForms();
+    expect(await phone.controllers.forms.listForms(PROJECT.id)).toMatchObject([
+      { title },
+    ]);
+  });
+
   it('keeps a draft on its version when a question is deleted', async () => {
     const phone = await createSignedInPhone();
     const id = await startInterview(phone);

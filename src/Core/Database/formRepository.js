@@ -34,11 +34,25 @@ export const listCurrentForms = async (executor, projectId) => {
   return rows.map(parseFormHeader);
 };
 
-/** A stored version keeps its content, because interviews were answered under it. */
+/** Deletes the versions that can no longer be started and that no interview uses. */
+export const deleteUnusedForms = executor =>
+  executor.execute(
+    `DELETE FROM forms
+     WHERE (NOT isCurrent
+            OR projectId IN (SELECT id FROM projects WHERE NOT isAvailable))
+       AND NOT EXISTS (SELECT 1 FROM interviews
+                       WHERE formId = forms.id AND formVersion = forms.version)`,
+  );
+
+/**
+ * A version that an interview uses keeps its content. Any other is replaced,
+ * because a server restored from a backup can reuse a version number.
+ */
 export const saveCurrentForms = async (executor, projectId, forms) => {
   await executor.execute('UPDATE forms SET isCurrent = 0 WHERE projectId = ?', [
     projectId,
   ]);
+  await deleteUnusedForms(executor);
   for (const [position, form] of forms.entries()) {
     const questions = [...form.questions].sort(
       (first, second) => first.order - second.order,
@@ -63,13 +77,3 @@ export const saveCurrentForms = async (executor, projectId, forms) => {
     );
   }
 };
-
-/** Deletes the versions that can no longer be started and that no interview uses. */
-export const deleteUnusedForms = executor =>
-  executor.execute(
-    `DELETE FROM forms
-     WHERE (NOT isCurrent
-            OR projectId IN (SELECT id FROM projects WHERE NOT isAvailable))
-       AND NOT EXISTS (SELECT 1 FROM interviews
-                       WHERE formId = forms.id AND formVersion = forms.version)`,
-  );
