@@ -8,8 +8,8 @@ const NONCE_BYTES = 12;
  * with the app's frame reader, so that it checks the app's writer.
  */
 export const decryptFile = (encrypted, { id, fileKey }) => {
-  const { decrypt, decodeBase64 } = createNodeCrypto();
-  const key = decodeBase64(fileKey);
+  const { decrypt } = createNodeCrypto();
+  const key = Buffer.from(fileKey, 'base64');
   const plaintexts = [];
   for (let offset = 0; offset < encrypted.length; ) {
     const frameStart = offset + LENGTH_FIELD_BYTES;

@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import { fromByteArray } from 'react-native-quick-base64';
 import QuickCrypto from 'react-native-quick-crypto';
 import { concatBytes } from '../Core/Media/bytes';
 
@@ -42,5 +42,4 @@ export const createCrypto = () => ({
   encrypt,
   decrypt,
   encodeBase64: bytes => fromByteArray(bytes),
-  decodeBase64: text => toByteArray(text),
 });

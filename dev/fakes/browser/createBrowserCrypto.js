@@ -1,7 +1,7 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 
 const KEY_LENGTH = 32;
 
@@ -19,5 +19,4 @@ export const createBrowserCrypto = () => ({
   decrypt: ({ key, nonce, ciphertext, associatedData }) =>
     gcm(key, nonce, associatedData).decrypt(ciphertext),
   encodeBase64: fromByteArray,
-  decodeBase64: toByteArray,
 });

@@ -36,5 +36,4 @@ export const createNodeCrypto = () => ({
     );
   },
   encodeBase64: bytes => Buffer.from(bytes).toString('base64'),
-  decodeBase64: text => new Uint8Array(Buffer.from(text, 'base64')),
 });
