@@ -113,6 +113,20 @@ def test_researcher_sees_only_their_own_interviews(app, path, form, admin, resea
     assert list_titles(create_browser(app, researcher).get(path)) == ["own"]
 
 
+def test_list_of_uncategorized_plants_includes_those_with_only_removed_categories(
+    browser, project, researcher
+):
+    removed, active, *_ = project.use_categories
+    removed.is_archived = True
+    create_plant(project, researcher, local_name="Sauco", use_category_ids=[removed.id])
+    create_plant(project, researcher, local_name="Ruda", use_category_ids=[removed.id, active.id])
+
+    text = read_text(browser.get(build_project_path(project, "plants?missing=category")))
+
+    assert "Sauco" in text
+    assert "Ruda" not in text
+
+
 @pytest.mark.parametrize("page", ["", "interviews", "plants", "interviews/{id}"])
 def test_query_count_does_not_grow_with_the_data(browser, project, form, researcher, page):
     first_interview = create_interview(form, researcher)

@@ -19,6 +19,7 @@ class PlantRecord(ReceivedItem, Model):
     __tablename__ = "plant_records"
     __table_args__ = (
         Index("ix_plant_records_name_groups", "project_id", "name_key", "species_id"),
+        Index("ix_plant_records_use_category_ids", "use_category_ids", postgresql_using="gin"),
         *create_list_indexes("plant_records"),
     )
 

@@ -29,8 +29,9 @@ def list_plants() -> str:
     if request.args.get("missing") == "interview":
         query = query.where(PlantRecord.interview_id.is_(None))
     elif request.args.get("missing") == "category":
-        category_ids = [category.id for category in get_project().active_use_categories]
-        query = query.where(~PlantRecord.use_category_ids.overlap(category_ids))
+        # "Only removed categories" can use an index, and "no active category" cannot.
+        removed_ids = [item.id for item in get_project().use_categories if item.is_archived]
+        query = query.where(PlantRecord.use_category_ids.contained_by(removed_ids))
     return render_template(
         "plants/list.html",
         page=paginate_items(PlantRecord, query),
