@@ -43,7 +43,7 @@ test('linking', async ({ capture, page, server }) => {
   await capture('link-new-species');
 
   await page.goto(buildProjectUrl(server, 'species?show=linked'));
-  await page.locator('.linked-species summary').nth(1).click();
+  await page.locator('.linked-species summary').first().click();
   await capture('linked');
 });
 
@@ -68,6 +68,17 @@ test('indices', async ({ capture, page, server }) => {
   await capture('indices-forms');
   await page.goto(buildProjectUrl(server, 'exports/darwin-core'));
   await capture('darwin-core');
+});
+
+test('heat map of many categories', async ({ capture, page, server }) => {
+  await page.goto(buildProjectUrl(server, 'indices/categories'));
+  await submitForm(page, page.locator('#is_replacing'));
+  await server.query(
+    `UPDATE plant_records SET use_category_ids = ARRAY(
+       SELECT id FROM use_categories WHERE position = 5 + length(notes) % 16)`,
+  );
+  await page.goto(buildProjectUrl(server, 'indices?table=fidelity'));
+  await capture('indices-ailments');
 });
 
 test('informants', async ({ capture, page, server }) => {

@@ -2,7 +2,6 @@
 
 from vereda.indices.formulas import (
     Study,
-    UseReport,
     compute_consensus,
     compute_fidelity_levels,
     compute_species_indices,
@@ -13,11 +12,11 @@ STUDY = Study(
     species=["Piper", "Ruta", "Agave"],
     categories=["food", "medicine", "fuel"],
     reports={
-        UseReport("A", "Piper", "food"),
-        UseReport("A", "Piper", "medicine"),
-        UseReport("A", "Ruta", "medicine"),
-        UseReport("B", "Piper", "medicine"),
-        UseReport("C", "Piper", "medicine"),
+        ("A", "Piper", "food"),
+        ("A", "Piper", "medicine"),
+        ("A", "Ruta", "medicine"),
+        ("B", "Piper", "medicine"),
+        ("C", "Piper", "medicine"),
     },
 )
 

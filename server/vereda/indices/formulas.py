@@ -6,11 +6,8 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import NamedTuple
 
-
-class UseReport(NamedTuple):
-    informant: str
-    species: str
-    category: str
+# Informant, species and category. Unlike a named tuple, the garbage collector does not track it.
+UseReport = tuple[str, str, str]
 
 
 @dataclass(frozen=True)
@@ -26,13 +23,13 @@ class Study:
     @cached_property
     def citation_counts(self) -> Counter[str]:
         """FC by species: the number of informants who cite it."""
-        citations = {(report.species, report.informant) for report in self.reports}
+        citations = {(species, informant) for informant, species, _ in self.reports}
         return Counter(species for species, _ in citations)
 
     @cached_property
     def use_counts(self) -> Counter[tuple[str, str]]:
         """The number of use reports by species and category."""
-        return Counter((report.species, report.category) for report in self.reports)
+        return Counter((species, category) for _, species, category in self.reports)
 
 
 class SpeciesIndices(NamedTuple):
@@ -66,7 +63,7 @@ def divide_or_zero(numerator: int, denominator: int) -> float:
 
 
 def compute_species_indices(study: Study) -> list[SpeciesIndices]:
-    report_counts = Counter(report.species for report in study.reports)
+    report_counts = Counter(species for _, species, _ in study.reports)
     citation_counts = study.citation_counts
     category_counts = Counter(species for species, _ in study.use_counts)
     max_citation_count = max(citation_counts.values(), default=0)
@@ -106,7 +103,7 @@ def compute_fidelity_levels(study: Study) -> list[FidelityLevel]:
 
 
 def compute_consensus(study: Study) -> list[Consensus]:
-    report_counts = Counter(report.category for report in study.reports)
+    report_counts = Counter(category for _, _, category in study.reports)
     species_counts = Counter(category for _, category in study.use_counts)
 
     def compute_row(category: str) -> Consensus:

@@ -60,7 +60,7 @@ def load_study(project: Project, language: str, form_ids: Collection[UUID] = ())
     reports = load_use_reports(project, informant_labels, category_labels, omissions)
     study = Study(
         informants=list(dict.fromkeys(informant_labels.values())),
-        species=sorted({report.species for report in reports}, key=normalize_for_search),
+        species=sorted({species for _, species, _ in reports}, key=normalize_for_search),
         categories=list(category_labels.values()),
         reports=reports,
     )
@@ -102,5 +102,5 @@ def load_use_reports(
             omissions.uncategorized_count += 1
         else:
             informant = informant_labels[interview_id]
-            reports.update(UseReport(informant, species, category) for category in categories)
+            reports.update((informant, species, category) for category in categories)
     return reports

@@ -16,8 +16,8 @@ def build_use_table(study: Study) -> Table:
 def generate_use_rows(study: Study) -> Iterator[list[CellValue]]:
     """An informant who cited nothing gets one row of zeros, so that N is preserved."""
     uses: dict[str, dict[str, set[str]]] = defaultdict(lambda: defaultdict(set))
-    for report in study.reports:
-        uses[report.informant][report.species].add(report.category)
+    for informant, species, category in study.reports:
+        uses[informant][species].add(category)
     no_uses: dict[str, set[str]] = {next(iter(study.species), ""): set()}
     for informant in study.informants:
         for species, categories in sorted(uses.get(informant, no_uses).items()):

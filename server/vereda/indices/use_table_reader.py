@@ -65,7 +65,7 @@ def build_study(
         informant = informants.add_name(row.cells[informant_index])
         if row.cells[species_index]:
             species = species_names.add_name(row.cells[species_index])
-            reports.update(UseReport(informant, species, category) for category in cited)
+            reports.update((informant, species, category) for category in cited)
         elif cited or not all(row.cells[index] for index in categories):
             raise SpreadsheetError(
                 f"Row {row.number}: 'sp_name' is empty. Name the species, delete the row, "

@@ -51,8 +51,11 @@
 .linked-species details[open] {
   width: 100%;
 }
+/* Hidden without losing focus, so that Tab continues to the field that it opened. */
 .linked-species details[open] summary {
-  display: none;
+  position: absolute;
+  opacity: 0;
+  pointer-events: none;
 }
 .link-notice .button {
   margin-block: -12px;
