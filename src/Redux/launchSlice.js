@@ -7,7 +7,7 @@ const launchSlice = createSlice({
   initialState: {
     /** opening | ready | keystoreUnavailable | keyMissing | failed */
     status: 'opening',
-    /** The interview that a kill left open, until the editor has taken over. */
+    /** The interview that a kill left open, until it is closed. */
     resumeInterviewId: null,
   },
   reducers: {

@@ -42,7 +42,9 @@ export const createInterviewEditor = dependencies => {
         unsavedValuesById.set(id, values);
       }
     }
-    store.dispatch(clearInterviewEditor());
+    if (getOpenInterview()) {
+      store.dispatch(clearInterviewEditor());
+    }
   };
 
   /** Suspends its sending. Resolves to false if it has been sent or deleted. */
