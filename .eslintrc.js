@@ -120,7 +120,14 @@ module.exports = {
       [...PRODUCTION_PATTERNS, UI_LAYERS, CONTROLLER_LAYER],
     ),
     {
-      files: ['*.config.js', '__tests__/**', 'dev/**', 'e2e/**', 'scripts/**'],
+      files: [
+        '*.config.js',
+        '__tests__/**',
+        'benchmarks/**',
+        'dev/**',
+        'e2e/**',
+        'scripts/**',
+      ],
       env: { node: true },
     },
     {
