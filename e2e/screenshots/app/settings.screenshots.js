@@ -37,3 +37,15 @@ test('settings and sign-out', async ({
   await tapButton(page, t('settings.signOut.action'));
   await capture('sign-out-unsent');
 });
+
+test('changing the server address', async ({ page, phone, t, capture }) => {
+  await phone.signIn();
+  await tapButton(page, t('common.settings'));
+  await tapButton(page, t('settings.moveServer.action'));
+  await capture('server-address');
+
+  await phone.setDevice({ isAirplaneMode: true });
+  await tapButton(page, t('signIn.server.save'));
+  await expect(page.getByText(t('signIn.offlineAgain'))).toBeVisible();
+  await capture('server-address-offline');
+});
