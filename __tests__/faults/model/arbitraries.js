@@ -41,15 +41,21 @@ const sendCommand = fc.oneof(
 // A step is one call of a storage, keystore, device or network service.
 const stepCount = fc.oneof(fc.nat(40), fc.nat(250));
 
+/** The fault of each of the next requests; null lets one through. */
+const requestFaultsCommand = command('scheduleRequestFaults', {
+  faults: fc.array(
+    sometimes(
+      fc.constantFrom('lostResponse', 'cut', 'portal', 'expiredToken'),
+      null,
+      3,
+    ),
+    { minLength: 4, maxLength: 16, size: 'max' },
+  ),
+});
+
 const faultCommand = fc.oneof(
   { arbitrary: command('scheduleKill', { stepCount }), weight: 4 },
-  {
-    arbitrary: command('scheduleRequestFault', {
-      requestCount: fc.nat(6),
-      fault: fc.constantFrom('lostResponse', 'cut', 'portal', 'expiredToken'),
-    }),
-    weight: 4,
-  },
+  { arbitrary: requestFaultsCommand, weight: 3 },
   command('scheduleFullDisk', { stepCount, durationSteps: fc.nat(80) }),
   command('setOnline', { isOnline: fc.boolean() }),
   command('jumpClock', {
@@ -58,13 +64,20 @@ const faultCommand = fc.oneof(
   command('setQuestionDeleted', { isDeleted: fc.boolean() }),
 );
 
-/** A field day: each capture or send follows up to two faults. */
+const createSteps = (actionCommand, constraints) =>
+  fc.array(
+    fc.tuple(fc.array(faultCommand, { maxLength: 2 }), actionCommand),
+    constraints,
+  );
+
+/** A field day, then an evening of sending. Up to two faults precede each action. */
 export const scenarioArbitrary = fc
-  .array(
-    fc.tuple(
-      fc.array(faultCommand, { maxLength: 2 }),
-      fc.oneof(captureCommand, sendCommand),
-    ),
-    { minLength: 2, maxLength: 8 },
+  .tuple(
+    createSteps(fc.oneof(captureCommand, captureCommand, sendCommand), {
+      minLength: 1,
+      maxLength: 6,
+    }),
+    requestFaultsCommand,
+    createSteps(sendCommand, { minLength: 1, maxLength: 3 }),
   )
-  .map(steps => steps.flat(2));
+  .map(steps => steps.flat(3));

@@ -31,9 +31,8 @@ const watchSaveStatus = (store, onSaved) => {
 
 /** A test phone whose faults strike a given number of steps or requests from now. */
 export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
-  const faultsByRequestIndex = new Map();
+  let requestFaults = [];
   let scheduledActions = [];
-  let requestIndex = 0;
   let stepIndex = 0;
   let reportKill = null;
   let killed = null;
@@ -46,9 +45,7 @@ export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
     // The researcher emits every sample, so that the expected audio is known.
     audioSource: { start: async () => {}, stop: () => {} },
     choosePhotos: async () => [phone.nextPhoto],
-    httpAdapter: createFaultyAdapter(httpAdapter, () =>
-      faultsByRequestIndex.get(requestIndex++),
-    ),
+    httpAdapter: createFaultyAdapter(httpAdapter, () => requestFaults.shift()),
   });
   const phone = { device, nextPhoto: null };
 
@@ -103,11 +100,12 @@ export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
       schedule(stepCount, () => device.disk.setFull(true));
       schedule(stepCount + durationSteps + 1, () => device.disk.setFull(false));
     },
-    scheduleRequestFault: (requestCount, fault) =>
-      faultsByRequestIndex.set(requestIndex + requestCount, fault),
+    scheduleRequestFaults: faults => {
+      requestFaults = [...faults];
+    },
     clearFaults: () => {
       scheduledActions = [];
-      faultsByRequestIndex.clear();
+      requestFaults = [];
       device.disk.setFull(false);
       device.network.setAirplaneMode(false);
     },

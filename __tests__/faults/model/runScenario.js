@@ -18,8 +18,7 @@ const createCommandHandlers = (phone, backend, expectations) => {
       phone.controllers.sync.sendAll();
     },
     scheduleKill: ({ stepCount }) => phone.scheduleKill(stepCount),
-    scheduleRequestFault: ({ requestCount, fault }) =>
-      phone.scheduleRequestFault(requestCount, fault),
+    scheduleRequestFaults: ({ faults }) => phone.scheduleRequestFaults(faults),
     scheduleFullDisk: ({ stepCount, durationSteps }) =>
       phone.scheduleFullDisk(stepCount, durationSteps),
     setOnline: ({ isOnline }) => network.setAirplaneMode(!isOnline),
