@@ -13,7 +13,6 @@ from tests.support.certificates import HOST
 from tests.support.concurrency import run_concurrently
 from tests.support.deployment import (
     Deployment,
-    ServerSession,
     build_storage_settings,
     find_free_port,
     read_csrf_token,
@@ -52,12 +51,6 @@ def deployment(tmp_path_factory, migrated_app, database_url):
             deployment.start_proxy()
             deployment.wait_for_path("/health")
             yield deployment
-
-
-@pytest.fixture
-def session(deployment):
-    with ServerSession(deployment) as session:
-        yield session
 
 
 @pytest.fixture

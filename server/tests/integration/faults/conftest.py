@@ -8,7 +8,7 @@ import pytest
 from flask_migrate import upgrade
 
 from tests.support.certificates import HOST
-from tests.support.deployment import Deployment, ServerSession, find_free_port
+from tests.support.deployment import Deployment, find_free_port
 from tests.support.phone import Phone, create_access_token
 from tests.support.sender import Sender
 from tests.support.services import Minio, Postgres, Redis
@@ -58,6 +58,7 @@ def deployment(tmp_path_factory, backing_services):
         "WEB_CONCURRENCY": "1",
     }
     with Deployment(tmp_path_factory.mktemp("faults"), **settings) as deployment:
+        deployment.environment["TMPDIR"] = str(deployment.directory)
         # Gives each process and its workers a process group, which one signal can kill.
         deployment.command_prefix = ["setsid"]
         deployment.start_web()
@@ -99,12 +100,6 @@ def app(deployed_app, services):
 @pytest.fixture
 def storage(app):
     return app.extensions["storage"]
-
-
-@pytest.fixture
-def session(deployment, services):
-    with ServerSession(deployment) as session:
-        yield session
 
 
 @pytest.fixture
