@@ -32,12 +32,14 @@ export const buildSignInUrl = (serverUrl, query) =>
 export const refreshTokens = (
   httpClient,
   { serverUrl, refreshToken, codeVerifier },
+  signal,
 ) =>
   httpClient.request({
     method: 'POST',
     baseURL: serverUrl,
     url: '/auth/refresh',
     data: { refreshToken, codeVerifier },
+    signal,
     schema: tokensSchema,
   });
 

@@ -103,13 +103,17 @@ describe('sign-out', () => {
     expect(server.getSessionCount()).toBe(0);
   });
 
-  it('does not wait for a request that is stalled', async () => {
-    const phone = await createSignedInPhone();
-    await captureInterview(phone);
-    phone.server.holdRequest('POST /interviews');
-    phone.controllers.sync.sendAll();
-    await phone.device.clock.advance(0);
-    await phone.controllers.session.signOut();
-    expect(phone.getState().session.account).toBeNull();
-  });
+  it.each(['POST /interviews', 'POST /auth/refresh'])(
+    'does not wait for a stalled %s',
+    async requestLine => {
+      const phone = await createSignedInPhone();
+      await captureInterview(phone);
+      phone.server.expireTokens();
+      phone.server.holdRequest(requestLine);
+      phone.controllers.sync.sendAll();
+      await phone.device.clock.advance(0);
+      await phone.controllers.session.signOut();
+      expect(phone.getState().session.account).toBeNull();
+    },
+  );
 });

@@ -4,9 +4,12 @@ import {
   changeAnswers,
   countUnsentItems,
   createSignedInPhone,
+  finishInterview,
+  GARDEN_FORM,
   listOutboxItems,
   PROJECT,
   REQUIRED_ANSWERS,
+  startInterview,
 } from '../../support/fieldWork';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -87,6 +90,34 @@ describe('a refused answer', () => {
 
     await phone.controllers.outbox.retryItem('interview', id);
     expect(await countUnsentItems(phone)).toBe(0);
+  });
+});
+
+describe('a discarded answer that other questions depend on', () => {
+  it('does not keep their answers from a server that was restored', async () => {
+    const phone = await createSignedInPhone();
+    const { server, controllers } = phone;
+    const id = await startInterview(phone, {
+      form: GARDEN_FORM,
+      answers: {
+        informant_code: 'INF-2',
+        household_size: '4',
+        has_garden: false,
+        no_garden_reason: 'No land',
+      },
+    });
+    await finishInterview(phone);
+    server.refuseAnswer('has_garden');
+    server.refuseAnswer('household_size');
+    await controllers.sync.sendAll();
+    const { refusedAnswers } = await controllers.outbox.listOutbox();
+    await controllers.outbox.discardAnswer(
+      refusedAnswers.find(answer => answer.questionId === 'has_garden').id,
+    );
+
+    server.forgetItems();
+    await controllers.outbox.retryItem('interview', id);
+    expect(server.getAnswerValues(id).no_garden_reason).toBe('No land');
   });
 });
 

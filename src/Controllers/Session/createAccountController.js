@@ -28,8 +28,9 @@ export const createAccountController = ({
       .then(tokens => revokeSession(httpClient, { ...session, ...tokens }))
       .catch(() => {});
 
-  const eraseAccountData = () =>
-    sender.runWhilePaused(async () => {
+  const eraseAccountData = () => {
+    credentials.abortRefresh();
+    return sender.runWhilePaused(async () => {
       await media.releaseAll();
       await autosaver.discardPendingWrites();
       const mediaIds = await database.transaction(deleteAccountData);
@@ -37,6 +38,7 @@ export const createAccountController = ({
       await media.removeFiles(mediaIds);
       await credentials.removeSession();
     });
+  };
 
   const loadOwnSession = async account => {
     await credentials.loadSession();

@@ -15,6 +15,7 @@ export const createCredentials = ({
 }) => {
   let session = null;
   let pendingRefresh = null;
+  let refreshAbortController = null;
 
   const readItem = async name => JSON.parse(await secureStorage.getItem(name));
 
@@ -56,8 +57,10 @@ export const createCredentials = ({
   };
 
   const requestNewAccessToken = async staleSession => {
+    refreshAbortController = new AbortController();
     try {
-      const tokens = await refreshTokens(httpClient, staleSession);
+      const { signal } = refreshAbortController;
+      const tokens = await refreshTokens(httpClient, staleSession, signal);
       if (session === staleSession) {
         session = { ...staleSession, ...tokens };
         // Without the stored copy, the next launch only refreshes once more.
@@ -92,6 +95,7 @@ export const createCredentials = ({
     removeSession,
     getSession,
     refreshSession,
+    abortRefresh: () => refreshAbortController?.abort(),
     findSession: () => session,
   };
 };

@@ -1,7 +1,4 @@
-import {
-  hasPendingAnswers,
-  markAnswersPending,
-} from '../../Core/Database/answerRepository';
+import { hasPendingAnswers } from '../../Core/Database/answerRepository';
 import {
   deleteMediaFile,
   listMediaFiles,
@@ -71,7 +68,6 @@ export const createJobQueue = ({ clock, crypto }) => {
     const storedOwner = await findOwner(executor, owner);
     if (storedOwner?.isAcknowledged) {
       await saveOwnerServerId(executor, owner, null);
-      await markAnswersPending(executor, owner.id, 'accepted');
       await queueOwner(executor, owner);
     }
   };

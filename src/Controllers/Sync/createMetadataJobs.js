@@ -1,7 +1,10 @@
 import { RefusalError } from '../../API/errors';
 import { postInterview } from '../../API/interviewsApi';
 import { postPlant } from '../../API/plantsApi';
-import { deleteAnswer } from '../../Core/Database/answerRepository';
+import {
+  deleteAnswer,
+  markAnswerPending,
+} from '../../Core/Database/answerRepository';
 import { findInterview } from '../../Core/Database/interviewRepository';
 import { listMediaFiles } from '../../Core/Database/mediaRepository';
 import {
@@ -18,8 +21,12 @@ import { loadInterviewContent } from '../Interviews/loadInterviewContent';
 import { buildInterviewBody, buildPlantBody } from './requestBodies';
 import { RestartError } from './RestartError';
 
-/** An acknowledged interview is read-only, so a hidden answer can never return. */
-const deleteUnsendableAnswers = async (executor, interviewId) => {
+/**
+ * Deletes the hidden and empty answers of an interview that becomes read-only.
+ * An answer that is already accepted here was lost by a restored server, and is
+ * sent again.
+ */
+const prepareAnswers = async (executor, interviewId) => {
   const { form, answers, values } = await loadInterviewContent(
     executor,
     interviewId,
@@ -28,7 +35,9 @@ const deleteUnsendableAnswers = async (executor, interviewId) => {
     listVisibleQuestions(form.questions, values).map(question => question.id),
   );
   for (const answer of answers) {
-    if (
+    if (answer.syncState === 'accepted') {
+      await markAnswerPending(executor, answer.id);
+    } else if (
       !visibleQuestionIds.has(answer.questionId) ||
       !isAnswered(answer.value)
     ) {
@@ -63,7 +72,7 @@ export const createMetadataJobs = ({ database, jobQueue }) => {
     saveResponse(job, body, async (executor, owner) => {
       await saveOwnerServerId(executor, owner, serverId);
       if (owner.type === 'interview') {
-        await deleteUnsendableAnswers(executor, owner.id);
+        await prepareAnswers(executor, owner.id);
       }
       await jobQueue.queueOwner(executor, owner);
       await jobQueue.queueMedia(executor, owner.id);

@@ -2,7 +2,7 @@ import {
   deleteAnswer,
   findAnswer,
   markAnswerPending,
-  markAnswersPending,
+  markRefusedAnswersPending,
 } from '../../Core/Database/answerRepository';
 import { decrementAnsweredCount } from '../../Core/Database/interviewRepository';
 import {
@@ -36,7 +36,7 @@ export const createOutboxController = ({
       return;
     }
     await saveOwnerRefusal(executor, owner, null);
-    await markAnswersPending(executor, owner.id, 'refused');
+    await markRefusedAnswersPending(executor, owner.id);
     for (const mediaFile of await listMediaFiles(executor, owner.id)) {
       await saveMediaRefusal(executor, mediaFile.id, null);
     }

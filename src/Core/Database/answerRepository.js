@@ -57,11 +57,11 @@ export const markAnswerPending = (executor, answerId) =>
     answerId,
   ]);
 
-export const markAnswersPending = (executor, interviewId, previousSyncState) =>
+export const markRefusedAnswersPending = (executor, interviewId) =>
   executor.execute(
     `UPDATE answers SET syncState = 'pending'
-     WHERE interviewId = ? AND syncState = ?`,
-    [interviewId, previousSyncState],
+     WHERE interviewId = ? AND syncState = 'refused'`,
+    [interviewId],
   );
 
 export const hasPendingAnswers = async (executor, interviewId) => {
