@@ -35,8 +35,25 @@ const ConfirmSheet = ({
     sheetRef.current?.hide();
   });
 
+  const buttons = (
+    <>
+      <Button
+        title={cancelLabel ?? t('common.cancel')}
+        onPress={() => answerQuestion()}
+      />
+      {actions.map(action => (
+        <Button
+          key={action.label}
+          variant={tone === 'danger' ? 'danger' : 'plain'}
+          title={action.label}
+          onPress={() => answerQuestion(action)}
+        />
+      ))}
+    </>
+  );
+
   return (
-    <Sheet ref={sheetRef} onClose={onClose}>
+    <Sheet ref={sheetRef} footer={buttons} onClose={onClose}>
       <View style={styles.question}>
         <IconBadge icon={icon} tone={tone} />
         <Text
@@ -48,27 +65,10 @@ const ConfirmSheet = ({
         </Text>
         <Text>{message}</Text>
       </View>
-      <View style={styles.actions}>
-        <Button
-          title={cancelLabel ?? t('common.cancel')}
-          onPress={() => answerQuestion()}
-        />
-        {actions.map(action => (
-          <Button
-            key={action.label}
-            variant={tone === 'danger' ? 'danger' : 'plain'}
-            title={action.label}
-            onPress={() => answerQuestion(action)}
-          />
-        ))}
-      </View>
     </Sheet>
   );
 };
 
-const styles = StyleSheet.create({
-  question: { gap: SPACING.sm, paddingBottom: SPACING.lg },
-  actions: { gap: SPACING.xs },
-});
+const styles = StyleSheet.create({ question: { gap: SPACING.sm } });
 
 export default ConfirmSheet;

@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useFullBleedStyle from '../Hooks/useFullBleedStyle';
+import useIsHeaderNarrow from '../Hooks/useIsHeaderNarrow';
 import useStyles from '../Hooks/useStyles';
 import { SIZES, SPACING } from '../Themes/metrics';
 import { BAR_FONT_SCALE_LIMIT } from '../Themes/typography';
 import IconButton from './IconButton';
 import Text from './Text';
 
+const MAXIMUM_SHORT_TITLE_LENGTH = 20;
 const LINE_PROPS = {
   isCentered: true,
-  numberOfLines: 1,
+  numberOfLines: 2,
   maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT,
 };
 
@@ -21,6 +23,8 @@ const Header = ({ title, subtitle, onBack, right, children }) => {
   const styles = useStyles(createStyles);
   const { top } = useSafeAreaInsets();
   const fullBleedStyle = useFullBleedStyle();
+  const isNarrow = useIsHeaderNarrow();
+  const isTitleSmall = isNarrow && title.length > MAXIMUM_SHORT_TITLE_LENGTH;
 
   return (
     <View style={[styles.header, fullBleedStyle, { paddingTop: top }]}>
@@ -38,7 +42,7 @@ const Header = ({ title, subtitle, onBack, right, children }) => {
         <View style={styles.titles}>
           <Text
             accessibilityRole="header"
-            variant="title"
+            variant={isTitleSmall ? 'smallTitle' : 'title'}
             color="onHeader"
             {...LINE_PROPS}
           >

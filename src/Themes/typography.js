@@ -1,5 +1,5 @@
 // Each weight is its own family: with `fontWeight`, Android falls back to Roboto.
-export const FONTS = {
+const FONTS = {
   regular: 'NotoSans-Regular',
   semiBold: 'NotoSans-SemiBold',
   serif: 'NotoSerif-SemiBold',
@@ -9,6 +9,7 @@ export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.serif, fontSize: 46, lineHeight: 60 },
   heading: { fontFamily: FONTS.serif, fontSize: 21, lineHeight: 28 },
   title: { fontFamily: FONTS.serif, fontSize: 19, lineHeight: 24 },
+  smallTitle: { fontFamily: FONTS.serif, fontSize: 15, lineHeight: 20 },
   plantName: { fontFamily: FONTS.serif, fontSize: 17, lineHeight: 24 },
   question: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 24 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },

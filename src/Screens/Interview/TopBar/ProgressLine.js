@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Icon from '../../../Controls/Icon';
 import Text from '../../../Controls/Text';
 import { SPACING } from '../../../Themes/metrics';
+import useIsHeaderNarrow from '../../../Hooks/useIsHeaderNarrow';
 import { BAR_FONT_SCALE_LIMIT } from '../../../Themes/typography';
 import useAnswerProgress from './useAnswerProgress';
 
@@ -13,16 +14,13 @@ const SAVE_ICONS = {
   saving: 'dots-horizontal',
   failed: 'alert-outline',
 };
-const MINIMUM_FULL_TEXT_WIDTH = 380;
 
 /** "7 of 12 answered · Saved". A narrow header shortens the count, never the save status. */
 const ProgressLine = () => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const progress = useAnswerProgress();
   const saveStatus = useSelector(state => state.interviewEditor.saveStatus);
-  const isNarrow =
-    width / Math.min(fontScale, BAR_FONT_SCALE_LIMIT) < MINIMUM_FULL_TEXT_WIDTH;
+  const isNarrow = useIsHeaderNarrow();
   const color = saveStatus === 'failed' ? 'accent' : 'onHeaderMuted';
   const textProps = {
     variant: 'caption',
