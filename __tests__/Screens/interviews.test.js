@@ -100,6 +100,25 @@ describe('the pickers', () => {
     ).toBeChecked();
   });
 
+  test('preselect the project and form of the previous interview after a relaunch', async () => {
+    const phone = await renderSignedInApp();
+    await openFormPicker();
+    await press(/Medicinal plant use/, 'radio');
+    await press('Start interview');
+    await screen.findByRole('button', { name: 'Finish' });
+    await renderApp(phone);
+    await screen.findByRole('button', { name: 'Finish' });
+    await press('Back');
+
+    await press('New interview');
+    await screen.findByRole('radio', { name: /Sierra Norte/, checked: true });
+    await press('Continue');
+
+    expect(
+      await screen.findByRole('radio', { name: /Medicinal plant use/ }),
+    ).toBeChecked();
+  });
+
   test('show a project after Refresh once access is granted', async () => {
     const phone = await renderSignedInApp({ projects: [PROJECT] });
     phone.server.revokeAccess(PROJECT.id);

@@ -7,6 +7,9 @@ const settingsSlice = createSlice({
     /** system | light | dark */
     appearance: 'system',
     isMediaWifiOnly: false,
+    /** The pickers preselect those of the previous interview. */
+    lastProjectId: null,
+    lastFormId: null,
   },
   reducers: {
     applySettings: (state, { payload }) => ({ ...state, ...payload }),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import BottomBar from '../../Controls/BottomBar';
 import Button from '../../Controls/Button';
@@ -17,7 +18,7 @@ import { joinDetails } from '../../Utils/formatters';
 const FormPickerScreen = ({ navigation, route }) => {
   const { projectId } = route.params;
   const { t } = useTranslation();
-  const { interviews } = useControllers();
+  const { interviews, settings } = useControllers();
   const { showInterview } = useInterviewNavigation();
   const getLabel = useLabel();
   const { data: projects } = useLiveQuery(({ forms }) => forms.listProjects());
@@ -25,11 +26,16 @@ const FormPickerScreen = ({ navigation, route }) => {
     ({ forms }) => forms.listForms(projectId),
     [projectId],
   );
-  const [form, selectFormId] = useSelection(query.data);
+  const lastFormId = useSelector(state => state.settings.lastFormId);
+  const [form, selectFormId] = useSelection(query.data, lastFormId);
   const formCount = query.data?.length ?? 0;
 
   const [startInterview] = useAction(async recordFirst => {
     const formId = form.id;
+    await settings.updateSettings({
+      lastProjectId: projectId,
+      lastFormId: formId,
+    });
     if (form.consentText) {
       navigation.navigate('Consent', { projectId, formId, recordFirst });
       return;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import BottomBar from '../../Controls/BottomBar';
 import Button from '../../Controls/Button';
@@ -12,7 +13,8 @@ import useSelection from '../../Hooks/useSelection';
 const ProjectPickerScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const query = useLiveQuery(({ forms }) => forms.listProjects());
-  const [project, selectProjectId] = useSelection(query.data);
+  const lastProjectId = useSelector(state => state.settings.lastProjectId);
+  const [project, selectProjectId] = useSelection(query.data, lastProjectId);
   const projectCount = query.data?.length ?? 0;
 
   return (
