@@ -88,6 +88,16 @@ describe('waiting items', () => {
     ).toBeOnTheScreen();
   });
 
+  test('say how to send a draft', async () => {
+    await startInterview(await renderSignedInApp());
+
+    await openTab('To send');
+
+    expect(
+      await screen.findByText('Open it and tap “Finish” to send it.'),
+    ).toBeOnTheScreen();
+  });
+
   test('exclude drafts, which leave "Send all" disabled', async () => {
     await startInterview(await renderSignedInApp());
 

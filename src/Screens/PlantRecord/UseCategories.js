@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import Text from '../../Controls/Text';
 import useControllers from '../../Hooks/useControllers';
 import useLabel from '../../Hooks/useLabel';
+import { SPACING } from '../../Themes/metrics';
 import { toggleItem } from '../../Utils/arrays';
 import Chip from './Chip';
 import ChipGroup from './ChipGroup';
@@ -34,6 +36,9 @@ const UseCategories = ({ selectedIds, isReadOnly }) => {
   }
   return (
     <View role="group" accessibilityLabel={t('plant.useCategories')}>
+      <Text variant="secondaryStrong" style={styles.label}>
+        {t('plant.useCategories')}
+      </Text>
       <ChipGroup>
         {shownCategories.map(({ id, label }) => (
           <Chip
@@ -59,5 +64,7 @@ const UseCategories = ({ selectedIds, isReadOnly }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({ label: { marginTop: SPACING.sm } });
 
 export default UseCategories;

@@ -21,7 +21,13 @@ const WaitingReason = ({ item }) => {
 
   const findReason = () => {
     const failedJob = listJobs(item).find(job => job.lastError);
-    if (item.state === 'draft' || !canCallApi) {
+    if (item.state === 'draft') {
+      return {
+        icon: 'pencil-outline',
+        text: t(`toSend.status.draft.${item.type}`),
+      };
+    }
+    if (!canCallApi) {
       return null;
     }
     if (item.isWaitingForInterview) {
