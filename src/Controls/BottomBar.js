@@ -6,10 +6,10 @@ import useStyles from '../Hooks/useStyles';
 import { SPACING } from '../Themes/metrics';
 
 /**
- * Holds a screen's main actions. With `isRow`, give each child `flex: 1`.
+ * Holds a screen's main actions.
  * Without children it only keeps content clear of the home indicator.
  */
-const BottomBar = ({ isRow = false, isAboveTabs = false, children }) => {
+const BottomBar = ({ isAboveTabs = false, children }) => {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const fullBleedStyle = useFullBleedStyle();
@@ -25,7 +25,7 @@ const BottomBar = ({ isRow = false, isAboveTabs = false, children }) => {
         !isAboveTabs && { paddingBottom: bottom },
       ]}
     >
-      <View style={[styles.actions, isRow && styles.row]}>{children}</View>
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 };
@@ -42,7 +42,6 @@ const createStyles = palette =>
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.md,
     },
-    row: { flexDirection: 'row', alignItems: 'center' },
   });
 
 export default BottomBar;

@@ -7,7 +7,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const FloatingButton = ({ title, icon = 'plus', onPress }) => {
+const FloatingButton = ({ title, onPress }) => {
   const styles = useStyles(createStyles);
   return (
     <Touchable
@@ -15,7 +15,7 @@ const FloatingButton = ({ title, icon = 'plus', onPress }) => {
       onPress={onPress}
       style={styles.button}
     >
-      <Icon name={icon} size={22} color="onPrimary" />
+      <Icon name="plus" size={22} color="onPrimary" />
       <Text
         variant="bodyStrong"
         color="onPrimary"

@@ -6,42 +6,38 @@ import { SIZES, SPACING } from '../Themes/metrics';
 import ScrollContent from './ScrollContent';
 import SectionHeader from './SectionHeader';
 
-const getItemId = item => item.id;
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
 
 // FlashList otherwise keeps the old first row in place and hides a new one above it.
 const SCROLL_ANCHORING = { disabled: true };
 
-const flattenSections = (sections, getKey) =>
+const flattenSections = sections =>
   sections
     .filter(section => section.items.length > 0)
     .flatMap(section => [
       { type: 'header', key: `section:${section.key}`, section },
       ...section.items.map(item => ({
         type: `item:${section.key}`,
-        key: getKey(item),
+        key: item.id,
         item,
       })),
     ]);
 
 /**
  * A virtualised list of `sections`, each `{key, title, detail, items}`; `detail`
- * defaults to the item count. Rows are recycled, so they must hold no state.
+ * defaults to the item count. Each item needs an `id`.
+ * Rows are recycled, so they must hold no state.
  */
 const SectionedList = ({
   sections,
   renderItem,
-  getKey = getItemId,
   header,
   empty,
   hasFloatingButton = false,
   onEndReached,
 }) => {
-  const rows = useMemo(
-    () => flattenSections(sections, getKey),
-    [sections, getKey],
-  );
+  const rows = useMemo(() => flattenSections(sections), [sections]);
   const clearanceStyle = hasFloatingButton && styles.floatingClearance;
 
   if (rows.length === 0) {

@@ -26,7 +26,6 @@ const Sheet = ({
   footer,
   isScrollable = true,
   onClose,
-  onRequestClose,
   children,
 }) => {
   const { t } = useTranslation();
@@ -62,7 +61,7 @@ const Sheet = ({
           title={title}
           subtitle={subtitle}
           right={headerRight}
-          onClose={onRequestClose ?? hideSheet}
+          onClose={hideSheet}
         />
       )}
       {isScrollable ? (

@@ -6,13 +6,24 @@ import { TONES } from '../Themes/palettes';
 import Icon from './Icon';
 import Text from './Text';
 
-const Tag = ({ label, tone = 'primary', icon, style }) => {
+const Tag = ({
+  label,
+  tone = 'primary',
+  icon,
+  style,
+  maxFontSizeMultiplier,
+}) => {
   const { palette } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: palette[background] }, style]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="tag" color={foreground} style={styles.label}>
+      <Text
+        variant="tag"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

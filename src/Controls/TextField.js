@@ -13,7 +13,6 @@ const TextField = ({
   label,
   error,
   hint,
-  right,
   style,
   inputStyle,
   onFocus,
@@ -23,7 +22,6 @@ const TextField = ({
   const styles = useStyles(createStyles);
   const { palette, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const isReadOnly = inputProps.editable === false || inputProps.readOnly;
 
   const handleFocus = event => {
     setIsFocused(true);
@@ -45,7 +43,7 @@ const TextField = ({
       <View
         style={[
           styles.box,
-          isReadOnly && styles.readOnly,
+          inputProps.readOnly && styles.readOnly,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -53,7 +51,7 @@ const TextField = ({
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={error || hint}
-          // Keeps informants' words out of the keyboard's dictionary.
+          // Corrections replace local plant names, and the keyboard would learn informants' words.
           autoCorrect={false}
           spellCheck={false}
           autoComplete="off"
@@ -69,7 +67,6 @@ const TextField = ({
           ]}
           {...inputProps}
         />
-        {right}
       </View>
       <FieldError message={error} />
       {hint && !error && (

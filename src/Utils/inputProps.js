@@ -1,6 +1,5 @@
-/** Turns off the keyboard's corrections, which replace local plant names with dictionary words. */
-export const VERBATIM_INPUT_PROPS = {
-  autoComplete: 'off',
-  autoCorrect: false,
-  spellCheck: false,
+/** The keyboard for an identifier, such as an informant code or a permit number. */
+export const CODE_INPUT_PROPS = {
+  autoCapitalize: 'characters',
+  enterKeyHint: 'done',
 };

@@ -6,7 +6,6 @@ import { useSelector } from 'react-redux';
 import TextField from '../../Controls/TextField';
 import useControllers from '../../Hooks/useControllers';
 import { SPACING } from '../../Themes/metrics';
-import { VERBATIM_INPUT_PROPS } from '../../Utils/inputProps';
 
 /**
  * The text field of the open plant's property `name`, with `children` below it.
@@ -21,7 +20,6 @@ const PlantField = ({ name, onActivate, children, ...fieldProps }) => {
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
       <TextField
-        {...VERBATIM_INPUT_PROPS}
         label={t(`plant.fields.${name}`)}
         value={value}
         onChangeText={text => plantEditor.changePlant({ [name]: text })}

@@ -6,11 +6,10 @@ import SwitchRow from '../../Controls/SwitchRow';
 import useControllers from '../../Hooks/useControllers';
 import useLiveQuery from '../../Hooks/useLiveQuery';
 import { SPACING } from '../../Themes/metrics';
+import { CODE_INPUT_PROPS } from '../../Utils/inputProps';
 import Chip from './Chip';
 import ChipGroup from './ChipGroup';
 import PlantField from './PlantField';
-
-const CODE_INPUT_PROPS = { autoCapitalize: 'characters', enterKeyHint: 'done' };
 
 /** The "collected" switch, the permit number and the collection number, each with its suggestion. */
 const SpecimenFields = ({ plant, permitInputRef, onActivateField }) => {

@@ -3,10 +3,8 @@ import { useSelector } from 'react-redux';
 
 import TextField from '../../../Controls/TextField';
 import useControllers from '../../../Hooks/useControllers';
-import { VERBATIM_INPUT_PROPS } from '../../../Utils/inputProps';
+import { CODE_INPUT_PROPS } from '../../../Utils/inputProps';
 import { getNumberKeyboardType } from './keyboardTypes';
-
-const CODE_PROPS = { autoCapitalize: 'characters', enterKeyHint: 'done' };
 
 /** The answer to a text or a number question. A number stays as typed until it is sent. */
 const TypedAnswer = ({
@@ -30,13 +28,12 @@ const TypedAnswer = ({
       };
     }
     return isInformantCode
-      ? CODE_PROPS
+      ? CODE_INPUT_PROPS
       : { multiline: true, inputStyle: styles.longText };
   };
 
   return (
     <TextField
-      {...VERBATIM_INPUT_PROPS}
       {...getKeyboardProps()}
       accessibilityLabel={texts.label}
       value={value ?? ''}
