@@ -97,7 +97,7 @@ class Deployment:
         self.start_gunicorn("live", 8001)
 
     def start_worker(self):
-        celery = [sys.executable, "-m", "celery", "--app=vereda.worker"]
+        celery = [sys.executable, "-m", "celery", "--app=vereda.worker", "--quiet"]
         self.start_process("worker", *celery, "worker", "--concurrency=1")
         self.start_process("beat", *celery, "beat", f"--schedule={self.directory / 'schedule'}")
 
