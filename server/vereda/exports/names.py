@@ -12,21 +12,6 @@ MAX_HEADER_LENGTH = 150
 MAX_SLUG_LENGTH = 40
 
 
-class UniqueNames:
-    """Numbers a name that is already in use."""
-
-    def __init__(self, *reserved_names: str) -> None:
-        self.last_numbers = dict.fromkeys(reserved_names, 1)
-
-    def reserve_name(self, name: str) -> str:
-        unique_name = name
-        while unique_name in self.last_numbers:
-            self.last_numbers[name] += 1
-            unique_name = f"{name} ({self.last_numbers[name]})"
-        self.last_numbers[unique_name] = 1
-        return unique_name
-
-
 def shorten_label(label: str) -> str:
     """Return one line for a header. The codebook holds the whole label."""
     line = " ".join(label.split())

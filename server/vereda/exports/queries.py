@@ -3,15 +3,13 @@
 from uuid import UUID
 
 from flask import abort
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import joinedload
 
 from vereda.console.access import get_project, get_user, is_admin
-from vereda.console.formatting import format_label
 from vereda.database import db
 from vereda.exports.models import Export
 from vereda.exports.scope import Scope
-from vereda.forms.models import Form, FormVersion
 from vereda.interviews.models import Interview
 
 
@@ -47,18 +45,6 @@ def load_last_settings() -> dict[str, str]:
         "label_language": export.language,
         "delimiter": export.delimiter,
     }
-
-
-def load_form_titles() -> dict[UUID, str]:
-    """Return the title of each published form by id, oldest form first."""
-    is_current = and_(FormVersion.form_id == Form.id, FormVersion.version == Form.current_version)
-    query = (
-        select(Form.id, FormVersion.definition["title"])
-        .join(FormVersion, is_current)
-        .where(Form.project_id == get_project().id)
-        .order_by(Form.created_at, Form.id)
-    )
-    return {form_id: format_label(title) for form_id, title in db.session.execute(query)}
 
 
 def count_interviews_by_form() -> dict[UUID, int]:

@@ -15,6 +15,7 @@ from vereda.exports.models import Export
 from vereda.exports.names import get_form_title, join_slugs
 from vereda.exports.tasks import run_export
 from vereda.exports.web_forms import ExportForm
+from vereda.forms.queries import load_form_titles
 from vereda.media.models import MediaFile
 from vereda.plants.models import PlantRecord
 from vereda.storage.responses import send_object
@@ -29,7 +30,7 @@ def show_exports() -> str:
     interview_counts = queries.count_interviews_by_form()
     form_choices = {
         str(form_id): describe_form(title, interview_counts[form_id])
-        for form_id, title in queries.load_form_titles().items()
+        for form_id, title in load_form_titles().items()
         if form_id in interview_counts
     }
     return render_template(
@@ -51,7 +52,7 @@ def list_exports() -> str:
 
 @blueprint.post("/exports")
 def create_export() -> ResponseReturnValue:
-    form = ExportForm({str(key): title for key, title in queries.load_form_titles().items()}, {})
+    form = ExportForm({str(key): title for key, title in load_form_titles().items()}, {})
     if not form.validate():
         abort(400)
     return start_export(
@@ -109,7 +110,7 @@ def build_file_name(export: Export) -> str:
 def load_list_context() -> dict[str, object]:
     return {
         "exports": queries.list_visible_exports(),
-        "form_titles": queries.load_form_titles(),
+        "form_titles": load_form_titles(),
         "kinds": EXPORT_KINDS,
     }
 

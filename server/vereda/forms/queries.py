@@ -7,6 +7,7 @@ from flask import abort
 from sqlalchemy import Row, and_, func, select
 
 from vereda.console.access import get_project
+from vereda.console.formatting import format_label
 from vereda.database import db
 from vereda.forms.definition import FormDefinition, Question, index_questions
 from vereda.forms.models import Form, FormVersion
@@ -29,6 +30,18 @@ def get_published_definition(form: Form) -> FormDefinition | None:
     if form.current_version is None:
         return None
     return db.session.get_one(FormVersion, (form.id, form.current_version)).definition
+
+
+def load_form_titles() -> dict[UUID, str]:
+    """Return the title of each published form by id, oldest form first."""
+    is_current = and_(FormVersion.form_id == Form.id, FormVersion.version == Form.current_version)
+    query = (
+        select(Form.id, FormVersion.definition["title"])
+        .join(FormVersion, is_current)
+        .where(Form.project_id == get_project().id)
+        .order_by(Form.created_at, Form.id)
+    )
+    return {form_id: format_label(title) for form_id, title in db.session.execute(query)}
 
 
 def list_form_summaries() -> list[Row[Any]]:

@@ -8,13 +8,13 @@ from werkzeug import Response
 
 from vereda.console.access import create_project_blueprint
 from vereda.console.downloads import send_generated_file
+from vereda.forms.queries import load_form_titles
 from vereda.indices import options
 from vereda.indices.charts import build_bars, build_heat_map, build_heat_map_table
 from vereda.indices.definitions import INDEX_DEFINITIONS
 from vereda.indices.study import ProjectStudy
 from vereda.indices.tables import RESULT_TABLES, ResultRow, build_export_table
 from vereda.indices.use_table import build_use_table
-from vereda.interviews.views import get_form_titles
 from vereda.spreadsheets.csv_writer import CSV_MIME, write_csv
 from vereda.spreadsheets.tables import Table
 from vereda.spreadsheets.xlsx_writer import XLSX_MIME, write_xlsx
@@ -82,7 +82,7 @@ def send_svg(name: str, svg: str) -> Response:
 def build_method_table(project_study: ProjectStudy) -> Table:
     """State what the results were computed from, so that the workbook explains itself."""
     study, form_ids = project_study.study, options.get_requested_form_ids()
-    titles = [title for key, title in get_form_titles().items() if not form_ids or key in form_ids]
+    titles = [title for key, title in load_form_titles().items() if not form_ids or key in form_ids]
     rows: list[ResultRow] = [
         ["N", gettext("Informants"), len(study.informants)],
         ["NC", gettext("Use categories"), len(study.categories)],

@@ -4,11 +4,11 @@ from flask import render_template
 
 from vereda.console.access import create_project_blueprint
 from vereda.console.numbered_pages import paginate_list
+from vereda.forms.queries import load_form_titles
 from vereda.indices import options
 from vereda.indices.charts import HEAT_LEVEL_COUNT, build_bars, build_heat_map
 from vereda.indices.definitions import INDEX_DEFINITIONS, TEXT_COLUMN_NAMES, format_index
 from vereda.indices.tables import FIDELITY_TABLE, SPECIES_TABLE
-from vereda.interviews.views import get_form_titles
 
 # A typical study fits on one page, where the browser can search it.
 ROWS_PER_PAGE = 1000
@@ -29,7 +29,7 @@ def show_indices() -> str:
         "indices/indices.html",
         project_study=project_study,
         study=study,
-        form_titles=get_form_titles(),
+        form_titles=load_form_titles(),
         form_ids=options.get_requested_form_ids(),
         table=table,
         page=paginate_list(options.compute_sorted_rows(study, table), ROWS_PER_PAGE),

@@ -8,6 +8,7 @@ from datetime import datetime, timedelta, timezone
 from uuid import UUID
 
 from vereda.informants.models import InformantAssignment
+from vereda.unique_names import UniqueNames
 
 
 @dataclass(frozen=True, slots=True)
@@ -96,17 +97,9 @@ def get_base_label(interviews: list[InterviewSummary]) -> str:
 
 
 def number_duplicates(labels: Iterable[str]) -> list[str]:
-    """Append " (2)", " (3)" and so on to each label that repeats an earlier one."""
-    last_numbers: dict[str, int] = {}
-    unique_labels = []
-    for label in labels:
-        key, candidate = normalize_code(label), label
-        while normalize_code(candidate) in last_numbers:
-            last_numbers[key] += 1
-            candidate = f"{label} ({last_numbers[key]})"
-        last_numbers[normalize_code(candidate)] = 1
-        unique_labels.append(candidate)
-    return unique_labels
+    """Number each label that repeats an earlier one, ignoring case and spacing."""
+    names = UniqueNames(create_key=normalize_code)
+    return [names.reserve_name(label) for label in labels]
 
 
 def find_code_conflicts(informants: Iterable[Informant]) -> list[list[Informant]]:

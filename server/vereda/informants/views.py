@@ -9,10 +9,10 @@ from flask_babel import gettext
 from vereda.console.access import create_project_blueprint, get_project, get_visible_or_404
 from vereda.console.numbered_pages import paginate_list, search_list
 from vereda.database import db
+from vereda.forms.queries import load_form_titles
 from vereda.informants import service
 from vereda.informants.grouping import Informant, find_code_conflicts, normalize_code
 from vereda.interviews.models import Interview
-from vereda.interviews.views import get_form_titles
 from vereda.projects.service import lock_project
 
 MAX_SHOWN_CONFLICT_COUNT = 5
@@ -76,7 +76,7 @@ def show_informant(interview_id: UUID) -> str:
     return render_template(
         "informants/detail.html",
         informant=informant,
-        form_titles=get_form_titles(),
+        form_titles=load_form_titles(),
         has_others=bool(others),
         page=paginate_list(search_list(others, get_search_text), MERGE_CANDIDATES_PER_PAGE),
     )

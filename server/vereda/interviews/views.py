@@ -3,15 +3,14 @@
 from uuid import UUID
 
 from flask import render_template, request
-from sqlalchemy import select
 from sqlalchemy.orm import joinedload, selectinload
 
-from vereda.console.access import create_project_blueprint, get_project, get_visible_or_404
+from vereda.console.access import create_project_blueprint, get_visible_or_404
 from vereda.console.filters import get_researcher_options, select_requested
 from vereda.console.formatting import format_label
 from vereda.console.pagination import paginate_items
-from vereda.database import db
-from vereda.forms.models import Form, FormVersion
+from vereda.forms.models import FormVersion
+from vereda.forms.queries import load_form_titles
 from vereda.interviews.display import format_answer, get_consent_time, list_answer_rows
 from vereda.interviews.models import Interview
 from vereda.media.models import MediaFile
@@ -19,17 +18,6 @@ from vereda.media.summary import summarize_media
 from vereda.plants.models import PlantRecord
 
 blueprint = create_project_blueprint("interview_pages", __name__)
-
-
-def get_form_titles() -> dict[UUID, str]:
-    """Return the current title of each published form, without loading its questions."""
-    query = (
-        select(Form.id, FormVersion.definition["title"])
-        .join(Form.versions.and_(FormVersion.version == Form.current_version))
-        .where(Form.project_id == get_project().id)
-        .order_by(Form.created_at)
-    )
-    return {form_id: format_label(title) for form_id, title in db.session.execute(query)}
 
 
 @blueprint.get("/interviews")
@@ -44,7 +32,7 @@ def list_interviews() -> str:
     return render_template(
         "interviews/list.html",
         page=paginate_items(Interview, query),
-        form_titles=get_form_titles(),
+        form_titles=load_form_titles(),
         researchers=get_researcher_options(),
         summarize_media=summarize_media,
     )

@@ -4,8 +4,8 @@ from flask import render_template
 
 from vereda.console.access import create_project_blueprint, select_visible
 from vereda.database import db
+from vereda.forms.queries import load_form_titles
 from vereda.interviews.models import Interview
-from vereda.interviews.views import get_form_titles
 from vereda.overview.charts import get_max_count, list_day_bars, list_researcher_bars
 from vereda.overview.statistics import count_items, sum_media
 from vereda.plants.models import PlantRecord
@@ -29,5 +29,5 @@ def show_overview() -> str:
         researcher_bars=list_researcher_bars(interviews, plants),
         get_max_count=get_max_count,
         latest_interviews=db.session.scalars(latest.limit(LATEST_INTERVIEW_COUNT)).all(),
-        form_titles=get_form_titles(),
+        form_titles=load_form_titles(),
     )

@@ -7,11 +7,12 @@ from typing import Any, cast
 from sqlalchemy import select
 
 from vereda.database import db
-from vereda.exports.names import UniqueNames, join_labels, shorten_label
+from vereda.exports.names import join_labels, shorten_label
 from vereda.forms.definition import QUESTION_TYPES, Question, QuestionType
 from vereda.forms.labels import get_label
 from vereda.forms.models import Form, FormVersion
 from vereda.spreadsheets.tables import CellValue
+from vereda.unique_names import UniqueNames
 
 
 @dataclass

@@ -7,7 +7,7 @@ from flask_babel import LazyString, lazy_gettext
 from sqlalchemy import select
 
 from vereda.accounts.models import User
-from vereda.exports.names import UniqueNames, join_labels
+from vereda.exports.names import join_labels
 from vereda.exports.scope import Source
 from vereda.exports.tables.columns import (
     RECEIVED_ITEM_COLUMNS,
@@ -24,6 +24,7 @@ from vereda.plants.display import PLANT_FIELD_LABELS
 from vereda.plants.models import PlantRecord
 from vereda.species.models import Species
 from vereda.spreadsheets.tables import Table
+from vereda.unique_names import UniqueNames
 
 PLANT_TABLE_NAME = "plant_records"
 
