@@ -107,3 +107,32 @@ def test_practice_interview_can_be_counted_again(pages, form, researcher):
     pages.post(f"interviews/{interview.id}/practice")
 
     assert "Informants (N) 1" in read_text(pages.get("indices"))
+
+
+def test_deleting_an_interview_leads_to_the_others_of_its_informant(pages, add_interview):
+    deleted, merged = add_interview("A"), add_interview("B")
+    post_action(pages, "merge", deleted, merged)
+
+    response = pages.post(f"interviews/{deleted.id}/delete")
+
+    assert response.request.path.endswith(f"informants/{merged.id}")
+    assert "This informant has 1 more interview" in read_text(response)
+
+
+def test_deleting_an_interview_ignores_another_researcher_with_its_code(
+    pages, admin, add_interview
+):
+    deleted = add_interview("A")
+    add_interview("A", admin)
+
+    assert "more interview" not in read_text(pages.post(f"interviews/{deleted.id}/delete"))
+
+
+def test_deleting_a_merged_interview_keeps_a_later_one_merged(pages, add_interview):
+    first, deleted = add_interview("A"), add_interview("B")
+    post_action(pages, "merge", first, deleted)
+    later = add_interview("B")
+
+    pages.post(f"interviews/{deleted.id}/delete")
+
+    assert read_labels(first, later) == ["A", "A"]

@@ -69,6 +69,20 @@ def split_interview(informant: Informant, interview_id: UUID) -> None:
     assign_to_new_group([interview], changes)
 
 
+def detach_interview(interview: Interview) -> list[InterviewSummary]:
+    """Return the informant's other interviews, which stay together once `interview` is deleted.
+
+    Some of them may belong to the informant only through the assignment of `interview`.
+    """
+    for informant in load_informants(interview.project_id):
+        remaining = [item for item in informant.interviews if item.id != interview.id]
+        if len(remaining) < len(informant.interviews):
+            if remaining and any(map(get_valid_assignment, informant.interviews)):
+                assign_to_new_group(remaining, {})
+            return remaining
+    return []
+
+
 def confirm_distinct(informants: Iterable[Informant]) -> None:
     for informant in informants:
         assign_to_new_group(informant.interviews, {"is_reviewed": True})
