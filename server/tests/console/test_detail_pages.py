@@ -49,14 +49,40 @@ def test_interview_keeps_the_answer_to_a_deleted_question(open_interview, form, 
     assert "Remarks Question since deleted Para la tos" in read_text(open_interview(interview))
 
 
-def test_interview_omits_a_question_that_was_skipped(open_interview, project, researcher):
+@pytest.fixture
+def conditional_form(project):
+    """The section Healing holds Remarks, which only healers are asked, and Village."""
     condition = {"questionId": "is_healer", "operator": "is", "value": True}
-    remarks = {**QUESTIONS[-1], "visibleWhen": {"match": "all", "conditions": [condition]}}
-    form = create_form(project, build_definition([*QUESTIONS[:-1], remarks]))
+    remarks = {
+        **QUESTIONS[-1],
+        "section": {"en": "Healing"},
+        "visibleWhen": {"match": "all", "conditions": [condition]},
+    }
+    village = {**QUESTIONS[-1], "id": "village", "label": {"en": "Village"}}
+    return create_form(project, build_definition([*QUESTIONS[:-1], remarks, village]))
 
-    interview = create_interview(form, researcher, {"is_healer": False})
+
+def test_interview_omits_a_question_that_was_skipped(open_interview, conditional_form, researcher):
+    interview = create_interview(conditional_form, researcher, {"is_healer": False})
 
     assert "Remarks" not in read_text(open_interview(interview))
+
+
+def test_interview_keeps_the_heading_of_a_skipped_question(
+    open_interview, conditional_form, researcher
+):
+    interview = create_interview(conditional_form, researcher, {"is_healer": False})
+
+    assert "Healing Village" in read_text(open_interview(interview))
+
+
+def test_interview_marks_an_answer_whose_condition_is_not_met(
+    open_interview, conditional_form, researcher
+):
+    answers = {"is_healer": False, "remarks": "Para la tos"}
+    interview = create_interview(conditional_form, researcher, answers)
+
+    assert "Remarks Condition not met Para la tos" in read_text(open_interview(interview))
 
 
 def test_interview_shows_the_time_of_the_phone(open_interview, form, researcher):

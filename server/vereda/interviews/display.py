@@ -11,7 +11,7 @@ from vereda.console.formatting import format_label
 from vereda.corrections.models import Correction
 from vereda.corrections.service import list_corrections_by_field
 from vereda.database import db
-from vereda.forms.definition import Question, index_questions
+from vereda.forms.definition import Question, TextMap, index_questions
 from vereda.forms.models import FormVersion
 from vereda.forms.skip_logic import find_visible_question_ids
 from vereda.interviews.models import Answer, Interview
@@ -20,9 +20,13 @@ from vereda.interviews.models import Answer, Interview
 @dataclass(frozen=True)
 class AnswerRow:
     question: Question
+    # Set on the first row of a section, even if the question that holds the heading is hidden.
+    section: TextMap | None
     answer: Answer | None
     corrections: list[Correction]
     is_question_deleted: bool
+    # False where a correction of an earlier answer hides this question.
+    is_condition_met: bool
 
 
 def list_answer_rows(interview: Interview) -> list[AnswerRow]:
@@ -36,17 +40,23 @@ def list_answer_rows(interview: Interview) -> list[AnswerRow]:
     answers = {answer.question_id: answer for answer in interview.answers}
     corrections = list_corrections_by_field(interview)
     values = {question_id: answer.value for question_id, answer in answers.items()}
-    shown_ids = {*find_visible_question_ids(questions, values), *answers, *corrections}
-    return [
-        AnswerRow(
-            question,
-            answers.get(question["id"]),
-            corrections.get(question["id"], []),
-            is_question_deleted=question["id"] not in current_questions,
-        )
-        for question in questions
-        if question["id"] in shown_ids
-    ]
+    visible_ids = set(find_visible_question_ids(questions, values))
+    shown_ids = {*visible_ids, *answers, *corrections}
+    rows, section = [], None
+    for question in questions:
+        section = question["section"] or section
+        if (question_id := question["id"]) in shown_ids:
+            row = AnswerRow(
+                question,
+                section,
+                answers.get(question_id),
+                corrections.get(question_id, []),
+                is_question_deleted=question_id not in current_questions,
+                is_condition_met=question_id in visible_ids,
+            )
+            rows.append(row)
+            section = None
+    return rows
 
 
 def get_consent_time(interview: Interview) -> datetime | None:

@@ -3,12 +3,13 @@
   {% for row in answer_rows %}
     {% set question = row.question %}
     {% set text = format_answer(question, row.answer.value if row.answer else none) %}
-    {% if question.section %}<li class="value-section"><h3>{{ question.section | label }}</h3></li>{% endif %}
+    {% if row.section %}<li class="value-section"><h3>{{ row.section | label }}</h3></li>{% endif %}
     <li class="value-row" id="question-{{ question.order }}">
       <div class="grow">
         <p class="muted">
           {{ question.label | label }}
           {% if row.is_question_deleted %}{{ ui.tag(_("Question since deleted"), "neutral") }}{% endif %}
+          {% if text and not row.is_condition_met %}{{ ui.tag(_("Condition not met"), "warning") }}{% endif %}
         </p>
         {% if text %}<p class="user-text">{{ text }}</p>{% else %}<p class="muted"><em>{{ _("No answer") }}</em></p>{% endif %}
       </div>

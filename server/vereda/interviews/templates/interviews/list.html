@@ -31,6 +31,7 @@
           {% if interview.plants %}{{ ui.fact("leaf", interview.plants | length, _("Plant records")) }}{% endif %}
         </div>
         {{ media.pending_tag(summary) }}
+        {% if interview.is_practice %}{{ ui.tag(_("Practice"), "info") }}{% endif %}
       </div>
     </td>
   {% endcall %}
