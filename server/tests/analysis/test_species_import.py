@@ -97,3 +97,16 @@ def test_import_names_the_sheets_when_several_hold_a_list(pages):
     response = import_file(pages, build_workbook(trees=ROWS, herbs=ROWS).read())
 
     assert "Several sheets hold such a table: trees, herbs" in read_text(response)
+
+
+def test_import_reports_a_sheet_of_species_that_it_did_not_read(pages):
+    content = build_workbook(trees=ROWS, herbs=[["Species"], ["Ruta chalepensis"]]).read()
+
+    assert "were not read: herbs" in read_text(import_file(pages, content))
+
+
+def test_import_reports_an_epithet_whose_genus_cell_is_empty(pages):
+    response = import_file(pages, "Genus,Species\nPiper,auritum\n,amalago\n")
+
+    assert "no scientific name: 3" in read_text(response)
+    assert list_species() == [("Piper auritum", "", "")]

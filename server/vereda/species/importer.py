@@ -38,8 +38,14 @@ class SpeciesRow:
     family: str
 
 
-def read_species_rows(stream: IO[bytes]) -> list[SpeciesRow]:
-    """Return the rows of the list, or raise SpreadsheetError."""
+@dataclass(frozen=True)
+class SpeciesFile:
+    rows: list[SpeciesRow]
+    ignored_sheet_names: tuple[str, ...]
+
+
+def read_species_file(stream: IO[bytes]) -> SpeciesFile:
+    """Raise SpreadsheetError for a file that is not a species list."""
     table = read_table(stream, score_header)
     if table is None:
         raise SpreadsheetError(
@@ -52,7 +58,7 @@ def read_species_rows(stream: IO[bytes]) -> list[SpeciesRow]:
             gettext("A file can hold at most %(count)d species.", count=MAX_SPECIES_COUNT)
         )
     columns = find_columns(table.header.cells)
-    return [convert_row(row, columns) for row in table.rows]
+    return SpeciesFile([convert_row(row, columns) for row in table.rows], table.ignored_sheet_names)
 
 
 def find_columns(cells: list[str]) -> dict[str, int]:
@@ -75,6 +81,9 @@ def convert_row(row: Row, columns: dict[str, int]) -> SpeciesRow:
     name, genus = values["name"], values.get("genus", "")
     if genus and genus.casefold() not in name.casefold().split()[:1]:
         name = join_genus(genus, name)
+    elif "genus" in columns and not genus and name[:1].islower():
+        # An epithet alone, as under a merged genus cell, names no species.
+        name = ""
     return SpeciesRow(row.number, name, values.get("author", ""), values.get("family", ""))
 
 

@@ -13,7 +13,7 @@ from vereda.database import db
 from vereda.plants.models import PlantRecord
 from vereda.projects.service import lock_project
 from vereda.species import service
-from vereda.species.importer import read_species_rows
+from vereda.species.importer import read_species_file
 from vereda.species.models import Species
 from vereda.species.web_forms import SpeciesForm
 from vereda.spreadsheets.workbook import SpreadsheetError
@@ -105,9 +105,13 @@ def import_species() -> ResponseReturnValue:
     try:
         if not (file := request.files.get("file")):
             raise SpreadsheetError(gettext("Choose a CSV or .xlsx file."))
-        rows = read_species_rows(file.stream)
+        species_file = read_species_file(file.stream)
     except SpreadsheetError as error:
         return render_template("species/import.html", error=str(error)), 422
-    report = service.import_species(get_project(), rows)
+    report = service.import_species(get_project(), species_file.rows)
     db.session.commit()
-    return render_template("species/import_report.html", report=report)
+    return render_template(
+        "species/import_report.html",
+        report=report,
+        ignored_sheet_names=species_file.ignored_sheet_names,
+    )

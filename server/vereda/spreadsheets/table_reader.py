@@ -2,7 +2,7 @@
 
 import csv
 from collections.abc import Callable, Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from io import BytesIO, StringIO
 from itertools import islice
 from typing import IO
@@ -35,6 +35,8 @@ class ImportedTable:
     header: Row
     # The non-empty rows under the header, each with as many cells as it.
     rows: list[Row]
+    # Other sheets that have a possible header row, with a lower score.
+    ignored_sheet_names: tuple[str, ...] = ()
 
 
 def read_table(stream: IO[bytes], score_header: HeaderScorer) -> ImportedTable | None:
@@ -59,7 +61,8 @@ def read_workbook_table(content: bytes, score_header: HeaderScorer) -> ImportedT
                 names=", ".join(names),
             )
         )
-    return extract_table(sheets[names[0]], score_header)
+    ignored_names = tuple(name for name, score in scores.items() if 0 < score < best_score)
+    return replace(extract_table(sheets[names[0]], score_header), ignored_sheet_names=ignored_names)
 
 
 def read_csv_table(content: bytes, score_header: HeaderScorer) -> ImportedTable | None:

@@ -82,3 +82,11 @@ def test_refuses_a_form_whose_repeated_lists_exceed_the_size_limit():
 
     with pytest.raises(SpreadsheetError, match="too large for phones"):
         import_list(((n, "Plant " * 200) for n in range(100)), *rows)
+
+
+def test_reports_joining_lists_whose_names_differ_only_in_accents():
+    choices = [PART_CHOICES[0], ["año", "first", "First"], ["ano", "second", "Second"]]
+
+    form = import_rows(build_row("select_one año", "item"), choices=choices)
+
+    assert "joined the list “año”" in form.get_report_text(3, "choices")

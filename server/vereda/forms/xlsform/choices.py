@@ -64,7 +64,14 @@ class ChoiceSheet:
             )
             raise SpreadsheetError(message)
         choice_list, id_allocator = ChoiceList(), IdAllocator(self._report)
+        first_spelling = records[0].get_text("list_name")
         for record in records:
+            if record.get_text("list_name") != first_spelling:
+                reason = gettext(
+                    "It joined the list “%(name)s”, whose name differs only in case or accents.",
+                    name=first_spelling,
+                )
+                self._report.add_change(record, reason)
             option_id = id_allocator.allocate_id(record, record.name)
             label = self._label_reader.read_label(record, option_id)
             choice_list.add_option(record.name or option_id, {"id": option_id, "label": label})

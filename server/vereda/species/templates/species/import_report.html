@@ -14,6 +14,9 @@
     {% if report.unnamed_row_numbers %}
       {{ ui.notice(_("Rows skipped because they have no scientific name: %(numbers)s", numbers=report.unnamed_row_numbers | join(", ") | truncate(400)), "warning") }}
     {% endif %}
+    {% if ignored_sheet_names %}
+      {{ ui.notice(_("These sheets may also hold species, and were not read: %(names)s. To import one, save it as a file of its own.", names=ignored_sheet_names | join(", ") | truncate(400)), "warning") }}
+    {% endif %}
     {% if report.conflicts %}
       {{ ui.notice(_("These rows disagree with the list, which was not changed. Edit the species if the file is right."), "warning") }}
       {% call ui.table(_("Import finished"), [_("Row"), _("Scientific name"), _("In the list"), _("In the file")], is_stacked=false) %}
