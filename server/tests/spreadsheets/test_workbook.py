@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.workbooks import build_workbook
 from vereda.spreadsheets import workbook
+from vereda.spreadsheets.archive_limits import MAX_UNCOMPRESSED_BYTES, MAX_XML_COST
 from vereda.spreadsheets.workbook import Row, SpreadsheetError, read_workbook
 
 
@@ -74,13 +75,23 @@ def test_names_the_cause_when_a_file_is_unreadable(content, expected_message):
 @pytest.mark.parametrize(
     "sheet_data",
     [
-        " " * workbook.MAX_UNCOMPRESSED_BYTES,
+        " " * MAX_UNCOMPRESSED_BYTES,
         '<row r="2000000000"><c><v>1</v></c></row>',
         "".join(f'<row r="{n}"><c r="XFD{n}"/></row>' for n in range(1, 700)),
-        f"<row>{'<c/>' * workbook.MAX_XML_ELEMENT_COUNT}</row>",
+        "<row><c/></row>" * MAX_XML_COST,
+        f"<row>{'<c/>' * (MAX_XML_COST // 2)}</row>",
+        '<mergeCell ref="A1:B2"/>' * (MAX_XML_COST // 2),
         f'<row><c t="str"><v>{"a" * workbook.MAX_CONTENT_SIZE}</v></c></row>',
     ],
-    ids=["uncompressed size", "row number", "cell count", "element count", "text length"],
+    ids=[
+        "uncompressed size",
+        "row number",
+        "cell count",
+        "element count",
+        "row width",
+        "formatting",
+        "text length",
+    ],
 )
 def test_refuses_a_small_file_that_expands_past_a_limit(sheet_data):
     with pytest.raises(SpreadsheetError, match="too much data"):

@@ -5,18 +5,16 @@ from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
-from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from flask_babel import gettext
 from openpyxl import Workbook, load_workbook
 
+from vereda.spreadsheets.archive_limits import is_archive_too_large
 from vereda.spreadsheets.cells import format_cell
 
 MEBIBYTE = 1024 * 1024
 MAX_FILE_BYTES = 10 * MEBIBYTE
-MAX_UNCOMPRESSED_BYTES = 32 * MEBIBYTE
 MAX_ROW_NUMBER = 1_048_576
-MAX_XML_ELEMENT_COUNT = 600_000
 # Each cell counts as one, plus the length of its text.
 MAX_CONTENT_SIZE = 10_000_000
 # Signature of both the .xls format and password-protected .xlsx files.
@@ -41,7 +39,8 @@ def read_workbook(stream: IO[bytes]) -> dict[str, list[Row]]:
             gettext("This is an .xls file or has a password. Save it as .xlsx with no password.")
         )
     try:
-        validate_uncompressed_size(content)
+        if is_archive_too_large(content):
+            raise create_size_error()
         # openpyxl warns about styles and validation rules, which do not affect cell values.
         with (
             warnings.catch_warnings(action="ignore", category=UserWarning),
@@ -66,24 +65,6 @@ def read_file_content(stream: IO[bytes]) -> bytes:
             gettext("The file is larger than %(size)d MB.", size=MAX_FILE_BYTES // MEBIBYTE)
         )
     return content
-
-
-def validate_uncompressed_size(content: bytes) -> None:
-    with ZipFile(BytesIO(content)) as archive:
-        if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
-            raise create_size_error()
-        # The time and memory that openpyxl needs grow with the number of elements.
-        parts = (read_member(archive, member) for member in archive.infolist())
-        if sum(part.count(b"<") - part.count(b"</") for part in parts) > MAX_XML_ELEMENT_COUNT:
-            raise create_size_error()
-
-
-def read_member(archive: ZipFile, member: ZipInfo) -> bytes:
-    """Inflate at most the declared size, so that an understated one fails its checksum."""
-    if member.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
-        raise ValueError(f"compress_type {member.compress_type} is not allowed in a workbook")
-    with archive.open(member) as file:
-        return file.read(member.file_size + 1)
 
 
 def read_sheets(workbook: Workbook) -> dict[str, list[Row]]:
