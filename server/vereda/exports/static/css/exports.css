@@ -3,34 +3,12 @@
   grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
   gap: 16px;
 }
-.offer {
-  display: grid;
-  grid-template-columns: auto minmax(0, 1fr);
-  gap: 14px;
+#files {
+  scroll-margin-top: 100vh;
 }
-.offer h3,
 .export h3 {
   font-size: 1.1875rem;
   line-height: 1.3;
-}
-.offer-icon,
-.export-format {
-  width: 48px;
-  height: 48px;
-  border-radius: var(--radius);
-}
-.offer-heading {
-  display: grid;
-  gap: 2px;
-}
-.offer-body {
-  grid-column: 2;
-}
-.offer-count {
-  margin-inline-start: auto;
-}
-#files {
-  scroll-margin-top: 100vh;
 }
 .export {
   display: grid;
@@ -45,6 +23,8 @@
 }
 .export-format {
   width: 4rem;
+  height: 48px;
+  border-radius: var(--radius);
   font-size: 0.6875rem;
   text-transform: uppercase;
 }
@@ -72,16 +52,5 @@
   /* Leaves room to scroll the new file into view before its card grows. */
   #files:target {
     min-height: 70dvh;
-  }
-}
-@media (width < 34rem) {
-  .offer-body {
-    grid-column: 1 / -1;
-  }
-  .offer-body .button {
-    flex: 1;
-  }
-  .offer-count {
-    flex-basis: 100%;
   }
 }

@@ -3,6 +3,7 @@
 {% block title %}{{ _("Exports") }}{% endblock %}
 {% block head %}
   {{ ui.stylesheet("exports", "css/exports.css") }}
+  {{ ui.stylesheet("exports", "css/offer.css") }}
   {{ ui.script("exports", "js/exports.js") }}
 {% endblock %}
 {% block subheading %}

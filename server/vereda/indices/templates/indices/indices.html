@@ -7,6 +7,7 @@
   {{ super() }}
   {{ ui.stylesheet("indices", "css/indices.css") }}
   {{ ui.stylesheet("indices", "css/charts.css") }}
+  {{ ui.stylesheet("exports", "css/offer.css") }}
 {% endblock %}
 
 {% block actions %}{% if form_titles | length > 1 %}{% include "indices/form_menu.html" %}{% endif %}{% endblock %}
