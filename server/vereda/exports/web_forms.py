@@ -10,7 +10,10 @@ from vereda.console.i18n import LANGUAGE_NAMES, get_language
 from vereda.console.inputs import build_choices
 from vereda.exports.kinds import EXPORT_KINDS
 
-DELIMITER_LABELS = {",": lazy_gettext("Comma (1.5)"), ";": lazy_gettext("Semicolon (1,5)")}
+DELIMITER_LABELS = {
+    ",": lazy_gettext("Comma (decimals: 1.5)"),
+    ";": lazy_gettext("Semicolon (decimals: 1,5)"),
+}
 
 
 def get_default_delimiter() -> str:

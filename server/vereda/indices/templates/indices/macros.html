@@ -7,8 +7,8 @@
 {%- endmacro %}
 
 {% macro table_downloads(subject, endpoint) -%}
-  {% for extension in ["csv", "xlsx"] %}
-    {{ download_link(subject, extension | upper, build_indices_url(endpoint, extension=extension)) }}
+  {% for extension, format in {"xlsx": "Excel", "csv": "CSV"}.items() %}
+    {{ download_link(subject, format, build_indices_url(endpoint, extension=extension)) }}
   {% endfor %}
 {%- endmacro %}
 
