@@ -8,13 +8,13 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
-from sqlalchemy.orm import contains_eager, joinedload
 
+from vereda.accounts.models import User
 from vereda.darwin_core.options import ArchiveOptions
 from vereda.database import db
 from vereda.forms.labels import get_label
 from vereda.informants.service import load_informant_labels
-from vereda.interviews.models import Interview
+from vereda.interviews.models import Consent, Interview
 from vereda.media.models import MediaFile
 from vereda.plants.models import PlantRecord
 from vereda.projects.models import Project
@@ -55,13 +55,13 @@ def generate_occurrences(project: Project, options: ArchiveOptions) -> Iterator[
     informant_labels = load_informant_labels(project.id) if options.includes_informants else {}
     query = (
         select_occurrence_records(project.id)
-        .add_columns(Species)
-        .options(contains_eager(PlantRecord.interview), joinedload(PlantRecord.author))
+        .join(PlantRecord.author)
+        .add_columns(Species, User.display_name, Interview.consent)
         # Ordering by time would put the records of one interview next to each other.
         .order_by(Species.name_key, PlantRecord.id)
         .execution_options(yield_per=BATCH_SIZE)
     )
-    for plant, species in db.session.execute(query):
+    for plant, species, author_name, consent in db.session.execute(query):
         informant = informant_labels.get(plant.interview_id)
         yield {
             "occurrenceID": plant.id.urn,
@@ -73,12 +73,12 @@ def generate_occurrences(project: Project, options: ArchiveOptions) -> Iterator[
             "scientificNameAuthorship": species.author,
             "family": species.family,
             "vernacularName": plant.local_name,
-            "recordedBy": plant.author.display_name,
+            "recordedBy": author_name,
             "recordNumber": plant.collection_number if plant.collected else "",
             "occurrenceRemarks": plant.notes if options.includes_uses else "",
             "dynamicProperties": format_dynamic_properties(project, plant, informant, options),
             "informationWithheld": options.describe_withheld(),
-            **build_location(plant, options),
+            **build_location(plant, consent, options),
         }
 
 
@@ -97,8 +97,9 @@ def format_dynamic_properties(
     return json.dumps(present_properties, ensure_ascii=False) if present_properties else ""
 
 
-def build_location(plant: PlantRecord, options: ArchiveOptions) -> Occurrence:
-    consent = plant.interview.consent if plant.interview else None
+def build_location(
+    plant: PlantRecord, consent: Consent | None, options: ArchiveOptions
+) -> Occurrence:
     if plant.lat is None or plant.lon is None or (consent and not consent["location"]):
         return {}
     decimals = options.coordinate_decimals
