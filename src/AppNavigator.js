@@ -23,7 +23,10 @@ const Stack = createStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 const createResumeState = interviewId => ({
-  routes: [{ name: 'Main' }, { name: 'Interview', params: { interviewId } }],
+  routes: [
+    { name: 'Main' },
+    { name: 'Interview', params: { interviewId, isRelaunched: true } },
+  ],
 });
 
 const createNavigationTheme = (palette, isDark) => {

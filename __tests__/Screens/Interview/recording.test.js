@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { recordAudio } from '../../support/fieldWork';
 import { renderInterview } from '../../support/interviewScreen';
-import { press } from '../../support/renderApp';
+import { press, renderApp } from '../../support/renderApp';
 import { waitUntil } from '../../support/waitUntil';
 
 const renderRecording = async seconds => {
@@ -28,6 +28,27 @@ const startAnotherInterview = async action => {
   await press('Continue');
   await press(action);
 };
+
+describe('after a force quit during a recording', () => {
+  const RELAUNCH_MESSAGE =
+    /^Vereda was closed and is not recording. Audio saved: 0:\d\d/;
+
+  test('a banner says that recording has stopped', async () => {
+    await renderApp(await renderRecording(20));
+
+    expect(await screen.findByText(RELAUNCH_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('recording again removes the banner', async () => {
+    await renderApp(await renderRecording(20));
+    await screen.findByText(RELAUNCH_MESSAGE);
+
+    await press('Record audio');
+
+    await screen.findByRole('button', { name: 'Pause recording' });
+    expect(screen.queryByText(RELAUNCH_MESSAGE)).toBeNull();
+  });
+});
 
 test('pausing shows the elapsed time and offers to resume', async () => {
   await renderRecording(5);

@@ -9,7 +9,7 @@ import useControllers from '../../Hooks/useControllers';
 import { SPACING } from '../../Themes/metrics';
 
 /** Warnings that stay in view above the questions, and scroll if large text makes them tall. */
-const InterviewBanners = ({ owner, recorder, isReadOnly }) => {
+const InterviewBanners = ({ owner, recorder, isReadOnly, children }) => {
   const { t } = useTranslation();
   const { interviewEditor } = useControllers();
   const hasSaveFailed = useSelector(
@@ -23,6 +23,7 @@ const InterviewBanners = ({ owner, recorder, isReadOnly }) => {
     <ScrollView style={styles.banners} contentContainerStyle={styles.content}>
       {/* With this empty first child, the gap is a top margin only while a banner shows. */}
       <View />
+      {children}
       <RecorderBanner owner={owner} recorder={recorder} />
       <StorageBanner
         hasSaveFailed={hasSaveFailed}

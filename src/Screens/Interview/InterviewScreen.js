@@ -13,7 +13,12 @@ import useToast from '../../Hooks/useToast';
 import OpenInterview from './OpenInterview';
 
 const InterviewScreen = ({ route }) => {
-  const { interviewId, questionId, recordFirst = false } = route.params;
+  const {
+    interviewId,
+    questionId,
+    recordFirst = false,
+    isRelaunched = false,
+  } = route.params;
   const { t } = useTranslation();
   const { interviewEditor } = useControllers();
   const { showTabs } = useInterviewNavigation();
@@ -49,6 +54,7 @@ const InterviewScreen = ({ route }) => {
         form={form}
         initialQuestionId={questionId ?? interview.lastQuestionId}
         recordFirst={recordFirst}
+        isRelaunched={isRelaunched}
       />
     );
   }

@@ -18,6 +18,7 @@ import InterviewBanners from './InterviewBanners';
 import QuestionList from './Questions/QuestionList';
 import { listQuestionRows } from './Questions/questionRows';
 import RecordingsCard from './RecordingsCard';
+import RelaunchBanner from './RelaunchBanner';
 import BusyRecorderSheet from './Sheets/BusyRecorderSheet';
 import InterviewSheet from './Sheets/InterviewSheet';
 import TopBar from './TopBar/TopBar';
@@ -29,7 +30,13 @@ const loadPlantsOldestFirst = async ({ plants }, interviewId) =>
   (await plants.listPlants({ interviewId })).toReversed();
 
 /** The interview that the editor has open. */
-const OpenInterview = ({ interview, form, initialQuestionId, recordFirst }) => {
+const OpenInterview = ({
+  interview,
+  form,
+  initialQuestionId,
+  recordFirst,
+  isRelaunched,
+}) => {
   const { t } = useTranslation();
   const getLabel = useLabel();
   const { location, storage } = useControllers();
@@ -120,7 +127,14 @@ const OpenInterview = ({ interview, form, initialQuestionId, recordFirst }) => {
         owner={owner}
         recorder={recorder}
         isReadOnly={interview.isAcknowledged}
-      />
+      >
+        {isRelaunched && !interview.isAcknowledged && (
+          <RelaunchBanner
+            owner={owner}
+            storedDurationS={media.audioDurationS}
+          />
+        )}
+      </InterviewBanners>
       {isAudioFirst ? (
         <AudioFirst
           owner={owner}
@@ -136,7 +150,8 @@ const OpenInterview = ({ interview, form, initialQuestionId, recordFirst }) => {
           initialQuestionId={startQuestionId}
           header={
             <RecordingsCard
-              files={media.audioFiles}
+              fileCount={media.audioFiles.length}
+              totalDurationS={media.audioDurationS}
               onPress={() => openSheet('recordings')}
             />
           }

@@ -9,17 +9,13 @@ import { SPACING } from '../../Themes/metrics';
 import { joinDetails } from '../../Utils/formatters';
 
 /** Leads to the stored recordings, if there are any. */
-const RecordingsCard = ({ files, onPress }) => {
+const RecordingsCard = ({ fileCount, totalDurationS, onPress }) => {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
 
-  if (files.length === 0) {
+  if (fileCount === 0) {
     return null;
   }
-  const totalDurationS = files.reduce(
-    (total, file) => total + file.durationS,
-    0,
-  );
 
   return (
     <Card style={styles.card}>
@@ -27,7 +23,7 @@ const RecordingsCard = ({ files, onPress }) => {
         icon="play-circle-outline"
         color="primary"
         title={joinDetails(
-          t('interview.recordings.count', { count: files.length }),
+          t('interview.recordings.count', { count: fileCount }),
           formatDuration(totalDurationS),
         )}
         right={<Icon name="chevron-right" color="muted" />}
