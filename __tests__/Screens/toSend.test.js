@@ -138,6 +138,12 @@ describe('a refused answer', () => {
     expect(screen.getByText('This question is under review')).toBeOnTheScreen();
   });
 
+  test('explains why its interview stays on the phone', async () => {
+    await refuseAnswer('age', '58');
+
+    expect(await screen.findByText(/^Stays here until/)).toBeOnTheScreen();
+  });
+
   test('opens in its interview on Correct', async () => {
     await refuseAnswer('age', '58');
 

@@ -13,6 +13,7 @@ import { SIZES, SPACING } from '../../Themes/metrics';
 import { joinDetails } from '../../Utils/formatters';
 import ItemActions from './ItemActions';
 import MediaFileRow from './MediaFileRow';
+import { hasOwnRefusal } from './outboxGroups';
 import WaitingReason from './WaitingReason';
 
 const ICONS = { interview: 'forum-outline', plant: 'leaf' };
@@ -51,7 +52,6 @@ const OutboxItemCard = ({ item, onOpen, onDiscard }) => {
       ? item.localName.trim() || t('common.unnamedPlant')
       : getInterviewTitle(item);
   const photos = item.media.filter(mediaFile => mediaFile.kind === 'photo');
-  const hasRefusal = [item, ...item.media].some(({ refusal }) => refusal);
 
   const badge = (
     <IconBadge icon={ICONS[item.type]} tone={TONES_BY_STATE[item.state]}>
@@ -65,7 +65,7 @@ const OutboxItemCard = ({ item, onOpen, onDiscard }) => {
   );
 
   return (
-    <Card tone={hasRefusal ? 'danger' : undefined} style={styles.card}>
+    <Card tone={hasOwnRefusal(item) ? 'danger' : undefined} style={styles.card}>
       <Touchable onPress={() => onOpen(item)} style={styles.summary}>
         <SummaryRow
           left={badge}

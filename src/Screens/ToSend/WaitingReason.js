@@ -6,7 +6,7 @@ import useClock from '../../Hooks/useClock';
 import useFormat from '../../Hooks/useFormat';
 import { selectCanCallApi } from '../../Redux/sessionSlice';
 import IconLine from './IconLine';
-import { listJobs } from './outboxGroups';
+import { hasOwnRefusal, listJobs } from './outboxGroups';
 
 const selectIsMediaHeld = ({ settings, sync }) =>
   settings.isMediaWifiOnly && !sync.isWifi && !sync.isSending;
@@ -58,6 +58,9 @@ const WaitingReason = ({ item }) => {
           time: formatTime(item.job.nextAttemptAt),
         }),
       };
+    }
+    if (item.state === 'refused' && !hasOwnRefusal(item)) {
+      return { icon: 'arrow-up', text: t('toSend.status.waitingForAnswers') };
     }
     return null;
   };

@@ -2,6 +2,10 @@
 export const listJobs = item =>
   [item, ...item.media].map(({ job }) => job).filter(Boolean);
 
+/** True if the server refused the item itself or one of its media files, as opposed to an answer. */
+export const hasOwnRefusal = item =>
+  [item, ...item.media].some(({ refusal }) => refusal);
+
 /** Splits the result of `listOutbox` into sections. Refused answers precede their interview. */
 export const groupOutbox = (
   { items, refusedAnswers, countByState },
