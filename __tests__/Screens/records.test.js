@@ -61,6 +61,19 @@ test('a new record belongs to the chosen project when there are several', async 
   expect(store.getState().plantEditor.plant.projectId).toBe(project.id);
 });
 
+test('a new record clears the search that would hide it', async () => {
+  await renderRecords(['Ruda']);
+  await typeText('Search by name or use', 'copal');
+
+  await press('New record');
+  await press(demoProjects[0].name);
+
+  await screen.findByLabelText('Local name');
+  expect(
+    screen.queryByDisplayValue('copal', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 test('a new record is refused with an explanation when there is no project', async () => {
   await renderRecords([], { projects: [] });
 

@@ -7,11 +7,18 @@ import Text from '../../Controls/Text';
 import YesNoChoice from '../../Controls/YesNoChoice';
 import { SPACING } from '../../Themes/metrics';
 
-const ConsentQuestion = ({ icon, label, value, isMissing, onChange }) => {
+const ConsentQuestion = ({
+  icon,
+  label,
+  value,
+  isMissing,
+  onChange,
+  onLayout,
+}) => {
   const { t } = useTranslation();
 
   return (
-    <View>
+    <View onLayout={onLayout}>
       <View style={styles.heading}>
         <Icon name={icon} size={22} color="primary" />
         <Text variant="question" style={styles.label}>

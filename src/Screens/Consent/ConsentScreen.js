@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import ActionPair from '../../Controls/ActionPair';
 import BottomBar from '../../Controls/BottomBar';
@@ -28,7 +28,7 @@ const ConsentScreen = ({ navigation, route }) => {
   const { interviews } = useControllers();
   const { showInterview, showTabs } = useInterviewNavigation();
   const scrollViewRef = useRef(null);
-  const choicesOffsetRef = useRef(0);
+  const offsetsByNameRef = useRef({});
   const [choices, setChoices] = useState({});
   const [hasTriedToStart, setHasTriedToStart] = useState(false);
   const {
@@ -41,12 +41,22 @@ const ConsentScreen = ({ navigation, route }) => {
   );
   const form = forms?.find(({ id }) => id === formId);
 
-  const startInterview = async () => {
-    if (CONSENT_ITEMS.some(({ name }) => choices[name] === undefined)) {
-      setHasTriedToStart(true);
+  const missingItem = CONSENT_ITEMS.find(
+    ({ name }) => choices[name] === undefined,
+  );
+
+  const revealMissingItem = () => {
+    if (missingItem) {
       scrollViewRef.current.scrollTo({
-        y: choicesOffsetRef.current - SPACING.lg,
+        y: offsetsByNameRef.current[missingItem.name] - SPACING.lg,
       });
+    }
+  };
+
+  const startInterview = async () => {
+    if (missingItem) {
+      setHasTriedToStart(true);
+      revealMissingItem();
       return;
     }
     const interviewId = await interviews.createInterview({
@@ -70,30 +80,31 @@ const ConsentScreen = ({ navigation, route }) => {
         onBack={navigation.goBack}
       />
       {form ? (
-        <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollViewRef}
+          contentContainerStyle={styles.content}
+          // The error messages add height, without which the scroll stops short.
+          onContentSizeChange={() => hasTriedToStart && revealMissingItem()}
+        >
           <Fact icon="account-voice" label={t('consent.readAloud')} />
           <Card>
             <Text maxFontSizeMultiplier={1.6} style={styles.consentText}>
               {getLabel(form.consentText)}
             </Text>
           </Card>
-          <View
-            style={styles.choices}
-            onLayout={event => {
-              choicesOffsetRef.current = event.nativeEvent.layout.y;
-            }}
-          >
-            {CONSENT_ITEMS.map(({ name, icon }) => (
-              <ConsentQuestion
-                key={name}
-                icon={icon}
-                label={t(`consent.questions.${name}`)}
-                value={choices[name]}
-                isMissing={hasTriedToStart && choices[name] === undefined}
-                onChange={value => setChoices({ ...choices, [name]: value })}
-              />
-            ))}
-          </View>
+          {CONSENT_ITEMS.map(({ name, icon }) => (
+            <ConsentQuestion
+              key={name}
+              icon={icon}
+              label={t(`consent.questions.${name}`)}
+              value={choices[name]}
+              isMissing={hasTriedToStart && choices[name] === undefined}
+              onLayout={event => {
+                offsetsByNameRef.current[name] = event.nativeEvent.layout.y;
+              }}
+              onChange={value => setChoices({ ...choices, [name]: value })}
+            />
+          ))}
         </ScrollView>
       ) : (
         <QueryState error={error ?? forms} onRetry={reload} />
@@ -116,7 +127,6 @@ const ConsentScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SPACING.lg },
-  choices: { gap: SPACING.lg },
   consentText: { fontSize: 20, lineHeight: 30 },
 });
 

@@ -19,7 +19,7 @@ const ProjectChoiceSheet = ({ projects, onClose }) => {
       {projects.map(project => (
         <ActionRow
           key={project.id}
-          icon="folder-outline"
+          icon="account-group-outline"
           title={project.name}
           right={<Icon name="chevron-right" color="muted" />}
           onPress={() => chooseValue(project.id)}

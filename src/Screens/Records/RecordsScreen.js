@@ -41,6 +41,8 @@ const RecordsScreen = () => {
   const createRecord = async projectId => {
     setOfferedProjects(null);
     if (projectId) {
+      // The search would otherwise hide the new record.
+      setSearch('');
       setOpenPlantId(await controllers.plants.createPlant({ projectId }));
     }
   };
