@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import {
   configure,
   fireEvent,
@@ -14,6 +16,10 @@ import { createSignedInPhone } from './fieldWork';
 import { waitUntil } from './waitUntil';
 
 configure({ asyncUtilTimeout: 20000 });
+
+// A closing sheet leaves a 200 ms timer, which throws if it outlives the test environment.
+const SHEET_CLOSE_TIMEOUT_MS = 250;
+afterAll(() => sleep(SHEET_CLOSE_TIMEOUT_MS));
 
 /**
  * Force quits the app on `phone` (see createSignedInPhone) and launches it with
