@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 
 import { setSaveStatus } from '../Redux/saveStatus';
 
-// Leaves 200 ms for the commit within the 500 ms that a change may stay unsaved.
-const SAVE_DELAY_MS = 300;
+// Leaves 300 ms for the commit within the 500 ms that a change may stay unsaved.
+const SAVE_DELAY_MS = 200;
 const RETRY_DELAY_MS = 5000;
 
 /**
