@@ -2,10 +2,14 @@ import {
   closeSheet,
   createInterviewPage,
   fillPlant,
+  GARDEN_FORM,
   takePhoto,
 } from '../../support/interviewPage';
 import { tapButton } from '../../support/navigation';
-import { test } from '../../support/screenshotFixtures';
+import { expect, test } from '../../support/screenshotFixtures';
+
+// The app searches for 30 seconds before it gives up.
+const LOCATION_SEARCH_TIMEOUT_MS = 60000;
 
 test.beforeEach(({ phone }) => phone.signIn());
 
@@ -151,4 +155,49 @@ test('refused answer', async ({
   await page.getByRole('button', { name: t('toSend.correct') }).click();
   await page.getByText(t('interview.readOnlyExceptRefused')).waitFor();
   await capture('22-refused-answer');
+});
+
+test('no location and missing required answers', async ({
+  page,
+  phone,
+  t,
+  locale,
+  capture,
+}) => {
+  const interview = createInterviewPage({ page, t, locale, form: GARDEN_FORM });
+  await phone.setDevice({ hasNoGpsFix: true });
+  await interview.start();
+  await interview.giveConsent({ audio: true, photos: true, location: true });
+  await interview.answer({ informant_code: 'INF-013' });
+  await interview.finish();
+  await page.getByText(t('interview.required.single')).waitFor();
+  await page
+    .getByText(t('interview.location.none'))
+    .waitFor({ timeout: LOCATION_SEARCH_TIMEOUT_MS });
+  await capture('23-no-location-missing-answers');
+
+  await interview.answer({ household_size: '4', has_garden: true });
+  await interview.finish();
+  await page.getByText(t('interview.required.multi')).waitFor();
+  await capture('24-missing-choice');
+});
+
+test('force quit while recording', async ({
+  page,
+  phone,
+  t,
+  locale,
+  capture,
+}) => {
+  await createInterviewPage({ page, t, locale }).start({ recordFirst: true });
+  await expect
+    .poll(() =>
+      phone.run(({ store }) => store.getState().recording.interview.elapsedS),
+    )
+    .toBeGreaterThan(8);
+  await phone.forceQuit();
+  await page
+    .getByRole('button', { name: t('interview.relaunched.dismiss') })
+    .waitFor();
+  await capture('25-relaunched');
 });
