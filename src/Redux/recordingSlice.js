@@ -38,9 +38,10 @@ const recordingSlice = createSlice({
 export const { setTrackStatus, addTrackLevel, clearTrack } =
   recordingSlice.actions;
 
-export const selectTrack = (state, owner) => {
-  const track = state.recording[owner.type];
-  return track.ownerId === owner.id ? track : IDLE_TRACK;
-};
+export const selectHasOpenTrack = (state, owner) =>
+  state.recording[owner.type].ownerId === owner.id;
+
+export const selectTrack = (state, owner) =>
+  selectHasOpenTrack(state, owner) ? state.recording[owner.type] : IDLE_TRACK;
 
 export default recordingSlice.reducer;

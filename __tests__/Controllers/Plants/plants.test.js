@@ -1,3 +1,4 @@
+import { createJpeg } from '../../../dev/fakes/node/jpegImages';
 import {
   capturePlant,
   createSignedInPhone,
@@ -58,6 +59,25 @@ describe('plant editor', () => {
     expect(await phone.controllers.plants.listPlants()).toMatchObject([
       { state: 'draft' },
     ]);
+  });
+
+  it('keeps a record finished when a kill and a full disk interrupt its new photo', async () => {
+    const phone = await createSignedInPhone();
+    const { device } = phone;
+    const id = await capturePlant(phone);
+    await phone.controllers.plantEditor.openPlant(id);
+    device.imagePicker.queuePhotos(new Promise(() => {}));
+    phone.controllers.photos.takePhoto({ type: 'plant', id });
+    await device.clock.advance(0);
+    await device.imagePicker.addTemporaryFile(createJpeg());
+
+    device.disk.setFull(true);
+    await phone.relaunch();
+    device.disk.setFull(false);
+    await device.clock.advance(5000);
+    await phone.relaunch();
+
+    expect(phone.server.getMedia()).toMatchObject([{ ownerId: id }]);
   });
 
   it('sends a finished record that a kill left open', async () => {

@@ -67,6 +67,19 @@ describe('editing while sending', () => {
     expect(phone.server.getAnswerValues(id).age).toBe(40);
   });
 
+  it('ignores an acknowledgement when a full disk kept the item from being marked open', async () => {
+    const phone = await createSignedInPhone();
+    const { device, controllers } = phone;
+    const id = await captureInterview(phone);
+    const finishRequest = await sendUntilRequest(phone, 'POST /interviews');
+    device.disk.setFull(true);
+    await controllers.interviewEditor.openInterview(id);
+    device.disk.setFull(false);
+    await finishRequest();
+    const summary = await controllers.interviews.getInterviewSummary(id);
+    expect(summary.isAcknowledged).toBe(false);
+  });
+
   it('ignores a change to an acknowledged interview', async () => {
     const phone = await createSignedInPhone();
     const id = await captureInterview(phone);

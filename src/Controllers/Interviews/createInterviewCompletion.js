@@ -1,9 +1,9 @@
-import { listMediaFiles } from '../../Core/Database/mediaRepository';
 import { saveOwnerIsOpen } from '../../Core/Database/ownerRepository';
 import { listLinkedPlants } from '../../Core/Database/plantRepository';
 import { createQuestionMap } from '../../Core/Forms/questionMap';
 import { isPlantValid, listAnswerErrors } from '../../Core/Forms/validation';
 import { updateInterviewEditor } from '../../Redux/interviewEditorSlice';
+import { selectHasOpenTrack } from '../../Redux/recordingSlice';
 import { CORRECTION_DELAY_MS } from '../Sync/createJobQueue';
 import { loadInterviewContent } from './loadInterviewContent';
 
@@ -15,13 +15,9 @@ export const createInterviewCompletion = ({
   jobQueue,
   media,
 }) => {
-  const isReadyToSend = async (executor, { interview, form, values }) => {
-    const mediaFiles = await listMediaFiles(executor, interview.id);
-    return (
-      !mediaFiles.some(mediaFile => mediaFile.state === 'recording') &&
-      listAnswerErrors(form.questions, values).length === 0
-    );
-  };
+  const isReadyToSend = (owner, { form, values }) =>
+    !selectHasOpenTrack(store.getState(), owner) &&
+    listAnswerErrors(form.questions, values).length === 0;
 
   /** A finished interview is queued again if it is still valid, or becomes a draft. */
   const saveClosedInterview = async (executor, interviewId) => {
@@ -31,10 +27,7 @@ export const createInterviewCompletion = ({
     if (!content || content.interview.state === 'draft') {
       return;
     }
-    if (
-      content.interview.isAcknowledged ||
-      (await isReadyToSend(executor, content))
-    ) {
+    if (content.interview.isAcknowledged || isReadyToSend(owner, content)) {
       await jobQueue.queueOwner(executor, owner, CORRECTION_DELAY_MS);
     } else {
       await jobQueue.revertOwnerToDraft(executor, owner);

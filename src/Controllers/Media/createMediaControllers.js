@@ -39,7 +39,8 @@ export const createMediaControllers = dependencies => {
     }
     permissions.refreshPermissions();
     storage.refreshStorage();
-    recording.refreshNotification();
+    // Also updates the notification, which cannot change in the background.
+    recording.recoverRecordings();
     photos.retryIfPending();
   });
 

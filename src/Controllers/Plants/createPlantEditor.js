@@ -16,6 +16,7 @@ import {
   updatePlantEditor,
   updatePlantFields,
 } from '../../Redux/plantEditorSlice';
+import { selectHasOpenTrack } from '../../Redux/recordingSlice';
 import { saveClosedPlant } from './saveClosedPlant';
 
 /** Opens, edits, finishes and closes the one plant record that is on screen. */
@@ -41,9 +42,10 @@ export const createPlantEditor = ({
   const closeOpenPlant = async () => {
     if (owner) {
       const hasUnsavedMedia = !(await media.releaseOwner(owner));
+      const isRecording = selectHasOpenTrack(store.getState(), owner);
       const { plant } = getEditorState();
       owner = null;
-      scheduleClose(plant.id, { hasUnsavedMedia });
+      scheduleClose(plant.id, { hasUnsavedMedia, isRecording });
       if (!(await autosaver.flush())) {
         unsavedPlantsById.set(plant.id, plant);
       }

@@ -20,11 +20,12 @@ const isUntouched = async (executor, plant) =>
 
 /**
  * Closes a record. An untouched one is removed, unless `hasUnsavedMedia`. A
- * finished one is queued if it is valid, and otherwise becomes a draft.
+ * finished one is queued again, or becomes a draft if it is invalid or its voice
+ * note is still open (`isRecording`).
  */
 export const saveClosedPlant = async (
   executor,
-  { jobQueue, plantId, isFinishing = false, hasUnsavedMedia = false },
+  { jobQueue, plantId, isFinishing, hasUnsavedMedia, isRecording },
 ) => {
   const owner = { type: 'plant', id: plantId };
   const plant = await findPlant(executor, plantId);
@@ -38,7 +39,7 @@ export const saveClosedPlant = async (
   await saveOwnerIsOpen(executor, owner, false);
   await saveLastNumbers(executor, plant);
   const isFinished = isFinishing || plant.state !== 'draft';
-  const isReadyToSend = isFinished && isPlantValid(plant) && !hasUnsavedMedia;
+  const isReadyToSend = isFinished && isPlantValid(plant) && !isRecording;
   if (plant.isAcknowledged || isReadyToSend) {
     await jobQueue.completeOwner(executor, owner);
   } else {

@@ -47,10 +47,11 @@ const prepareAnswers = async (executor, interviewId) => {
 };
 
 /** The jobs that send an interview's or a plant record's own fields. */
-export const createMetadataJobs = ({ database, jobQueue }) => {
+export const createMetadataJobs = ({ database, autosaver, jobQueue }) => {
   /**
    * Stores the server's response only if the item is closed and is still the
    * revision that was sent. Otherwise the job stays, and sends the item again.
+   * After a failed save, an item may be open without the database knowing.
    */
   const saveResponse = (job, body, save) =>
     database.transaction(async executor => {
@@ -61,7 +62,8 @@ export const createMetadataJobs = ({ database, jobQueue }) => {
       const isCurrent =
         owner?.revision === body.revision &&
         owner.state !== 'draft' &&
-        !owner.isOpen;
+        !owner.isOpen &&
+        !autosaver.hasFailed();
       if (isCurrent) {
         await deleteJob(executor, job.id);
         await save(executor, owner);

@@ -108,8 +108,6 @@ export const createRecordingController = (context, releasePlayer) => {
       return 'stored';
     });
 
-  const refreshNotification = () => recorder.runExclusive(() => {});
-
   return {
     startRecording,
     pauseRecording,
@@ -118,6 +116,5 @@ export const createRecordingController = (context, releasePlayer) => {
     discardRecordings,
     releaseRecordings,
     recoverRecordings,
-    refreshNotification,
   };
 };
