@@ -13,3 +13,10 @@ threads = 4
 
 # A restart waits for the completion of the largest file.
 graceful_timeout = 15 * 60
+
+
+def post_worker_init(_worker: object) -> None:
+    # Imported here, so that the master process loads no application code and can reload it.
+    from vereda.temporary_files import claim_temporary_directory
+
+    claim_temporary_directory()
