@@ -47,7 +47,11 @@ def test_cleanup_removes_the_files_of_a_killed_process(blocked_builder, tmp_path
 
 
 def test_cleanup_keeps_the_files_of_a_running_process(blocked_builder, tmp_path):
+    expected_paths = set(tmp_path.rglob("*"))
+    assert expected_paths
+
     remove_unlocked_directories(tmp_path)
 
+    assert set(tmp_path.rglob("*")) == expected_paths
     blocked_builder.communicate()
     assert blocked_builder.returncode == 0

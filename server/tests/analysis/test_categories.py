@@ -23,7 +23,7 @@ def download_category_ids(phone):
 @pytest.mark.parametrize(
     "action", ["new", "food/edit", "food/move", "food/remove", "food/restore", "preset"]
 )
-def test_change_raises_the_forms_version(pages, phone, action):
+def test_change_increments_the_forms_version(pages, phone, action):
     version = download_project(phone)["formsVersion"]
 
     pages.post(f"indices/categories/{action}", en="Dyes", preset="ailments")

@@ -11,7 +11,7 @@ SPECIES_OUTPUT = (
 
 
 @pytest.fixture
-def compute(app, tmp_path):
+def run_compute(app, tmp_path):
     def run_command(content, *options):
         path = tmp_path / "uses"
         path.write_bytes(content.encode() if isinstance(content, str) else content)
@@ -20,12 +20,12 @@ def compute(app, tmp_path):
     return run_command
 
 
-def test_compute_prints_the_species_table_by_default(compute):
-    assert compute(USE_TABLE).output == SPECIES_OUTPUT
+def test_compute_prints_the_species_table_by_default(run_compute):
+    assert run_compute(USE_TABLE).output == SPECIES_OUTPUT
 
 
-def test_compute_prints_the_fidelity_table(compute):
-    assert compute(USE_TABLE, "--table", "fidelity").output.splitlines() == [
+def test_compute_prints_the_fidelity_table(run_compute):
+    assert run_compute(USE_TABLE, "--table", "fidelity").output.splitlines() == [
         "sp_name,use_category,FL",
         "Piper,food,50.0",
         "Piper,medicine,100.0",
@@ -33,8 +33,8 @@ def test_compute_prints_the_fidelity_table(compute):
     ]
 
 
-def test_compute_prints_an_undefined_consensus_as_an_empty_cell(compute):
-    assert compute(USE_TABLE, "--table", "consensus").output.splitlines() == [
+def test_compute_prints_an_undefined_consensus_as_an_empty_cell(run_compute):
+    assert run_compute(USE_TABLE, "--table", "consensus").output.splitlines() == [
         "use_category,Nur,Nt,ICF",
         "food,1,1,",
         "medicine,3,2,0.5",
@@ -55,25 +55,27 @@ def test_compute_prints_an_undefined_consensus_as_an_empty_cell(compute):
         ),
     ],
 )
-def test_compute_prints_the_same_table_for_another_spelling(compute, content):
-    assert compute(content).output == SPECIES_OUTPUT
+def test_compute_prints_the_same_table_for_another_spelling(run_compute, content):
+    assert run_compute(content).output == SPECIES_OUTPUT
 
 
-def test_compute_reads_a_workbook(compute):
+def test_compute_reads_a_workbook(run_compute):
     workbook = build_workbook(uses=[line.split(",") for line in USE_TABLE.split()])
 
-    assert compute(workbook.read()).output == SPECIES_OUTPUT
+    assert run_compute(workbook.read()).output == SPECIES_OUTPUT
 
 
-def test_compute_ignores_and_names_a_column_of_notes(compute):
-    result = compute(USE_TABLE.replace("medicine\nA,Piper,1,1", "medicine,notes\nA,Piper,1,1,tea"))
+def test_compute_ignores_and_names_a_column_of_notes(run_compute):
+    result = run_compute(
+        USE_TABLE.replace("medicine\nA,Piper,1,1", "medicine,notes\nA,Piper,1,1,tea")
+    )
 
     assert result.stdout == SPECIES_OUTPUT
     assert "Ignored the column 'notes'" in result.stderr
 
 
-def test_compute_escapes_a_name_that_is_a_formula(compute):
-    assert "\n'=1+1,1," in compute("informant,sp_name,food\nA,=1+1,1\n").output
+def test_compute_escapes_a_name_that_is_a_formula(run_compute):
+    assert "\n'=1+1,1," in run_compute("informant,sp_name,food\nA,=1+1,1\n").output
 
 
 @pytest.mark.parametrize(
@@ -91,8 +93,8 @@ def test_compute_escapes_a_name_that_is_a_formula(compute):
         (USE_TABLE + "Total,,1,3\n", "Row 6: 'sp_name' is empty"),
     ],
 )
-def test_compute_fails_with_the_cause_for_an_invalid_table(compute, content, expected_message):
-    result = compute(content)
+def test_compute_fails_with_the_cause_for_an_invalid_table(run_compute, content, expected_message):
+    result = run_compute(content)
 
     assert result.exit_code == 1
     assert expected_message in result.output

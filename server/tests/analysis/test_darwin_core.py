@@ -153,11 +153,16 @@ def test_archive_keeps_typed_text_as_one_text_field(pages, add_specimen, local_n
     assert download_occurrences(pages)[0]["vernacularName"] == expected_text
 
 
-def test_metadata_names_the_project_and_the_license(pages, project):
+def test_metadata_names_the_project(pages, project):
     project.name = "Plants <&> people"
     save_row(project)
 
     metadata = ElementTree.fromstring(download_files(pages, license="cc-by")["eml.xml"])
 
     assert metadata.findtext("dataset/title") == "Plants <&> people"
+
+
+def test_metadata_links_to_the_license(pages):
+    metadata = ElementTree.fromstring(download_files(pages, license="cc-by")["eml.xml"])
+
     assert "licenses/by/4.0" in metadata.find(".//ulink").get("url")

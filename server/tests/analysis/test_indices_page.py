@@ -48,11 +48,14 @@ def test_page_lists_an_undefined_consensus_last(pages):
     assert "ICF Medicines 4 2 0.667 Food 1 1 —" in text
 
 
-def test_page_shows_the_heat_map_with_the_fidelity_levels(pages):
+def test_fidelity_page_shows_the_heat_map(pages):
     text = read_text(pages.get("indices", table="fidelity"))
 
     assert "Food Medicines Piper auritum 1 3 Ruta chalepensis 1" in text
-    assert "Piper auritum Food 33.33" in text
+
+
+def test_fidelity_page_shows_the_fidelity_levels(pages):
+    assert "Piper auritum Food 33.33" in read_text(pages.get("indices", table="fidelity"))
 
 
 def test_page_leaves_out_the_interviews_of_unchosen_forms(pages, project, form, researcher):

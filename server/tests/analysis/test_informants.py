@@ -90,7 +90,7 @@ def test_split_reverses_a_merge(pages, add_interview):
     assert read_labels(*interviews, add_interview("B")) == ["A", "B", "B"]
 
 
-def test_deleting_an_interview_leaves_no_trace_of_its_informant(pages, add_interview):
+def test_deleting_an_interview_deletes_its_informant_assignment(pages, add_interview):
     withdrawn, other = add_interview("Doña Inés"), add_interview("B")
     post_action(pages, "merge", withdrawn, other)
 
@@ -109,7 +109,7 @@ def test_practice_interview_can_be_counted_again(pages, form, researcher):
     assert "Informants (N) 1" in read_text(pages.get("indices"))
 
 
-def test_deleting_an_interview_leads_to_the_others_of_its_informant(pages, add_interview):
+def test_deleting_an_interview_redirects_to_the_others_of_its_informant(pages, add_interview):
     deleted, merged = add_interview("A"), add_interview("B")
     post_action(pages, "merge", deleted, merged)
 

@@ -150,7 +150,7 @@ def test_link_from_the_page_of_a_name_returns_to_that_page(pages, add_plant, eld
     assert response.request.path == group_page.request.path
 
 
-def test_link_survives_when_the_phone_sends_the_record_again(
+def test_link_persists_when_the_phone_sends_the_record_again(
     app, pages, project, researcher, add_plant, elder
 ):
     plant = add_plant("Saúco", species_id=elder.id)

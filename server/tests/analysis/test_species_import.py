@@ -43,7 +43,7 @@ def list_species():
         ),
     ],
 )
-def test_import_reads_a_csv_as_people_save_it(pages, content):
+def test_import_reads_each_csv_encoding_and_layout(pages, content):
     import_file(pages, content)
 
     assert list_species() == EXPECTED_SPECIES

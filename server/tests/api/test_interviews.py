@@ -29,13 +29,16 @@ def test_post_keeps_the_utc_offset_of_the_phone(phone, form):
     assert interview.convert_to_phone_time(interview.started_at).isoformat() == PHONE_TIME
 
 
-def test_post_stores_consent_and_expected_media(phone, form):
+def test_post_stores_the_consent(phone, form):
     consent = {"audio": True, "photos": False, "location": True, "recordedAt": PHONE_TIME}
+
+    assert send_interview(phone, build_interview(form, consent=consent)).consent == consent
+
+
+def test_post_stores_the_expected_media(phone, form):
     media = [{"id": str(uuid4()), "kind": "audio", "bytes": 1000}]
 
-    interview = send_interview(phone, build_interview(form, consent=consent, expectedMedia=media))
-
-    assert (interview.consent, interview.expected_media) == (consent, media)
+    assert send_interview(phone, build_interview(form, expectedMedia=media)).expected_media == media
 
 
 @pytest.mark.parametrize("instant", ["1970-01-01T00:00:00+14:00", "2099-12-31T23:59:59.999-23:00"])

@@ -29,8 +29,14 @@ def test_post_makes_the_record_searchable(phone, project):
     assert send_plant(phone, body).search_text == "una de gato 007-2024 iq 12"
 
 
-def test_post_ignores_unknown_and_repeated_use_categories(phone, project):
-    body = build_plant(project, useCategoryIds=["medicines", "removed", "food", "food"])
+def test_post_ignores_an_unknown_use_category(phone, project):
+    body = build_plant(project, useCategoryIds=["medicines", "removed", "food"])
+
+    assert send_plant(phone, body).use_category_ids == ["food", "medicines"]
+
+
+def test_post_stores_a_repeated_use_category_once(phone, project):
+    body = build_plant(project, useCategoryIds=["medicines", "food", "food"])
 
     assert send_plant(phone, body).use_category_ids == ["food", "medicines"]
 

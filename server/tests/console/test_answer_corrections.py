@@ -21,7 +21,7 @@ def interview(form, researcher):
 
 
 @pytest.fixture
-def correct(browser, project, interview):
+def correct_answer(browser, project, interview):
     def post_correction(question_id, value, language="en"):
         return browser.post(
             build_project_path(project, f"interviews/{interview.id}/correction"),
@@ -39,7 +39,7 @@ def get_values(interview):
 
 
 @pytest.mark.parametrize(
-    ("question_id", "typed", "expected_value"),
+    ("question_id", "input_value", "expected_value"),
     [
         ("remarks", "=2 hojas\r\npor día", "=2 hojas\npor día"),
         ("age", "0", 0),
@@ -51,21 +51,23 @@ def get_values(interview):
         ("is_healer", "no", False),
     ],
 )
-def test_correction_stores_the_typed_value(correct, interview, question_id, typed, expected_value):
-    correct(question_id, typed)
+def test_correction_stores_the_typed_value(
+    correct_answer, interview, question_id, input_value, expected_value
+):
+    correct_answer(question_id, input_value)
 
     assert get_values(interview) == {**ANSWERS, question_id: expected_value}
 
 
 @pytest.mark.parametrize("question_id", ANSWERS)
-def test_empty_correction_clears_the_answer(correct, interview, question_id):
-    correct(question_id, [] if question_id == "parts" else "")
+def test_empty_correction_clears_the_answer(correct_answer, interview, question_id):
+    correct_answer(question_id, [] if question_id == "parts" else "")
 
     assert question_id not in get_values(interview)
 
 
 @pytest.mark.parametrize(
-    ("question_id", "typed"),
+    ("question_id", "input_value"),
     [
         ("age", "sixty"),
         ("age", "nan"),
@@ -78,46 +80,46 @@ def test_empty_correction_clears_the_answer(correct, interview, question_id):
     ],
 )
 def test_invalid_correction_shows_an_error_and_changes_nothing(
-    correct, interview, question_id, typed
+    correct_answer, interview, question_id, input_value
 ):
-    response = correct(question_id, typed)
+    response = correct_answer(question_id, input_value)
 
     assert "field-error" in response.text
     assert get_values(interview) == ANSWERS
 
 
-def test_number_that_reads_as_thousands_in_the_language_is_refused(correct):
-    assert "sem separadores de milhar" in read_text(correct("age", "1.234", language="pt"))
+def test_number_that_reads_as_thousands_in_the_language_is_refused(correct_answer):
+    assert "sem separadores de milhar" in read_text(correct_answer("age", "1.234", language="pt"))
 
 
-def test_second_correction_keeps_the_original_and_its_author(correct):
-    correct("age", "16")
+def test_second_correction_keeps_the_original_and_its_author(correct_answer):
+    correct_answer("age", "16")
 
-    text = read_text(correct("age", "60"))
+    text = read_text(correct_answer("age", "60"))
 
     assert "Age 60 Before: 16 Corrected by Rosa Huamán" in text
     assert "Original: 61 Corrected by Rosa Huamán" in text
 
 
-def test_saving_the_same_choices_records_no_correction(correct, interview):
-    correct("parts", ["leaf", "root"])
+def test_saving_the_same_choices_records_no_correction(correct_answer, interview):
+    correct_answer("parts", ["leaf", "root"])
 
     assert list_corrections_by_field(interview) == {}
 
 
-def test_corrected_informant_code_is_searchable(correct, browser, project):
-    correct("code", "INF-077")
+def test_corrected_informant_code_is_searchable(correct_answer, browser, project):
+    correct_answer("code", "INF-077")
 
     assert "INF-077" in browser.get(build_project_path(project, "interviews?search=077")).text
 
 
-def test_phone_s_repeat_does_not_undo_a_correction(app, correct, interview, researcher):
-    correct("age", "16")
+def test_phone_s_repeat_does_not_undo_a_correction(app, correct_answer, interview, researcher):
+    correct_answer("age", "16")
 
     create_phone(app, researcher).post_answers(interview.id, build_answer("age", 61, revision=9))
 
     assert get_values(interview)["age"] == 16
 
 
-def test_correction_of_an_unknown_question_is_not_found(correct):
-    assert correct("unknown", "1").status_code == 404
+def test_correction_of_an_unknown_question_is_not_found(correct_answer):
+    assert correct_answer("unknown", "1").status_code == 404

@@ -119,7 +119,7 @@ def test_interview_lists_only_the_media_that_has_not_arrived(open_interview, for
     assert "Still to arrive Recording 19.9 MB These files" in read_text(open_interview(interview))
 
 
-def test_interview_links_an_answer_to_its_moment(open_interview, form, researcher):
+def test_interview_links_an_answer_to_its_recording_offset(open_interview, form, researcher):
     interview = create_interview(form, researcher, {"age": 61})
     recording = create_media_file(interview, kind="audio", preview_size=9, duration_s=90)
     interview.answers[0].recording_id = recording.id

@@ -14,7 +14,7 @@ NEW_ACCOUNT = {"display_name": "Lucía", "new_password": PASSWORD}
 
 
 @pytest.fixture
-def invite(browser, project):
+def invite_member(browser, project):
     def post_invitation(email=EMAIL, role="researcher"):
         path = build_project_path(project, "team/invitations")
         return browser.post(path, data={"email": email, "role": role}, follow_redirects=True)
@@ -23,8 +23,8 @@ def invite(browser, project):
 
 
 @pytest.fixture
-def link(invite, outbox):
-    invite()
+def link(invite_member, outbox):
+    invite_member()
     return find_link(outbox[0])
 
 
@@ -32,38 +32,38 @@ def get_role(project, email=EMAIL):
     return {member.user.email: member.role for member in list_members(project)}.get(email)
 
 
-def test_inviting_mails_the_link_that_the_page_shows(invite, outbox):
-    response = invite("Lucia@Example.org")
+def test_inviting_mails_the_link_that_the_page_shows(invite_member, outbox):
+    response = invite_member("Lucia@Example.org")
 
     assert outbox[0].recipients == [EMAIL]
     assert find_link(outbox[0]) in response.text
 
 
-def test_inviting_accepts_a_private_domain(invite, outbox):
-    invite("lucia@herbario.local")
+def test_inviting_accepts_a_private_domain(invite_member, outbox):
+    invite_member("lucia@herbario.local")
 
     assert len(outbox) == 1
 
 
-def test_inviting_refuses_a_malformed_email(invite):
-    assert "Enter an email address" in read_text(invite("lucia@"))
+def test_inviting_refuses_a_malformed_email(invite_member):
+    assert "Enter an email address" in read_text(invite_member("lucia@"))
 
 
-def test_inviting_refuses_a_member(invite, researcher):
-    assert "already in the project" in read_text(invite(researcher.email))
+def test_inviting_refuses_a_member(invite_member, researcher):
+    assert "already in the project" in read_text(invite_member(researcher.email))
 
 
-def test_inviting_again_updates_the_one_invitation(invite, project):
-    invite()
-    invite(role="admin")
+def test_inviting_again_updates_the_one_invitation(invite_member, project):
+    invite_member()
+    invite_member(role="admin")
 
     assert [invitation.role for invitation in list_invitations(project)] == ["admin"]
 
 
-def test_inviting_offers_the_link_when_the_mail_queue_is_down(invite, monkeypatch):
+def test_inviting_offers_the_link_when_the_mail_queue_is_down(invite_member, monkeypatch):
     monkeypatch.setattr(invitations, "enqueue_task", lambda *_: False)
 
-    assert "Copy the link and pass it on." in read_text(invite())
+    assert "Copy the link and pass it on." in read_text(invite_member())
 
 
 def test_accepting_creates_the_account_and_opens_the_project(client, project, link):

@@ -16,6 +16,7 @@ def test_sprite_has_every_icon_that_templates_name():
     )
     names = {"".join(groups) for groups in re.findall(ICON_USE_PATTERN, templates)}
 
+    assert names
     assert names - set(re.findall(r'id="([\w-]+)"', sprite)) == set()
 
 
@@ -36,13 +37,13 @@ def test_page_follows_the_language_of_the_browser(client, accepted_languages, ex
     assert expected_text in read_text(response)
 
 
-def test_chosen_language_stays_for_the_next_page(client):
+def test_chosen_language_persists_across_requests(client):
     client.get("/console/sign-in?language=pt")
 
     assert "Redefina sua senha" in read_text(client.get("/console/forgot-password"))
 
 
-def test_unknown_address_gets_the_error_page(client):
+def test_unknown_url_gets_the_error_page(client):
     response = client.get("/console/missing")
 
     assert response.status_code == 404

@@ -92,7 +92,7 @@ def test_search_finds_a_plant_by_its_permit(browser, project, researcher):
     assert list_titles(browser.get(build_project_path(project, "plants?search=007"))) == ["ruda"]
 
 
-def test_search_without_a_match_says_so(browser, path):
+def test_search_without_a_match_shows_the_empty_state(browser, path):
     assert "Nothing matches" in read_text(browser.get(f"{path}?search=ceiba"))
 
 
@@ -138,7 +138,7 @@ def test_query_count_does_not_grow_with_the_data(browser, project, form, researc
                 create_media_file(interview)
                 create_media_file(create_plant(project, researcher, interview_id=interview.id))
         with record_queries() as statements:
-            browser.get(page_path)
+            assert browser.get(page_path).status_code == 200
         return len(statements)
 
     assert add_data_and_count_queries(1) == add_data_and_count_queries(4)

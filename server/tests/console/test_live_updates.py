@@ -10,7 +10,7 @@ from vereda.console.live import init_live_updates
 
 
 @pytest.fixture
-def connect(app, project):
+def open_socket(app, project):
     def connect_socket(browser, project_id=str(project.id)):
         with app.app_context():
             return app.extensions["socketio"].test_client(
@@ -29,24 +29,24 @@ def list_event_names(socket):
     return [event["name"] for event in socket.get_received()]
 
 
-def test_arrival_reaches_the_administrator(connect, browser, send_interview):
-    socket = connect(browser)
+def test_arrival_reaches_the_administrator(open_socket, browser, send_interview):
+    socket = open_socket(browser)
 
     send_interview()
 
     assert list_event_names(socket) == ["arrival"]
 
 
-def test_arrival_reaches_its_author(app, connect, researcher, send_interview):
-    socket = connect(create_browser(app, researcher))
+def test_arrival_reaches_its_author(app, open_socket, researcher, send_interview):
+    socket = open_socket(create_browser(app, researcher))
 
     send_interview()
 
     assert list_event_names(socket) == ["arrival"]
 
 
-def test_arrival_does_not_reach_another_researcher(app, connect, project, send_interview):
-    socket = connect(create_browser(app, create_member(project)))
+def test_arrival_does_not_reach_another_researcher(app, open_socket, project, send_interview):
+    socket = open_socket(create_browser(app, create_member(project)))
 
     send_interview()
 
@@ -54,10 +54,10 @@ def test_arrival_does_not_reach_another_researcher(app, connect, project, send_i
 
 
 def test_arrival_does_not_reach_a_removed_administrator(
-    app, connect, browser, project, send_interview
+    app, open_socket, browser, project, send_interview
 ):
     former_admin = create_member(project, "admin")
-    socket = connect(create_browser(app, former_admin))
+    socket = open_socket(create_browser(app, former_admin))
     browser.post(build_project_path(project, f"team/members/{former_admin.id}/remove"))
 
     send_interview()
@@ -65,16 +65,16 @@ def test_arrival_does_not_reach_a_removed_administrator(
     assert list_event_names(socket) == ["access_changed"]
 
 
-def test_connection_is_refused_to_an_anonymous_visitor(connect, client):
-    assert not connect(client).is_connected()
+def test_connection_is_refused_to_an_anonymous_visitor(open_socket, client):
+    assert not open_socket(client).is_connected()
 
 
-def test_connection_is_refused_to_a_non_member(app, connect):
-    assert not connect(create_browser(app, create_user())).is_connected()
+def test_connection_is_refused_to_a_non_member(app, open_socket):
+    assert not open_socket(create_browser(app, create_user())).is_connected()
 
 
-def test_connection_is_refused_for_a_malformed_project_id(connect, browser):
-    assert not connect(browser, project_id="latest").is_connected()
+def test_connection_is_refused_for_a_malformed_project_id(open_socket, browser):
+    assert not open_socket(browser, project_id="latest").is_connected()
 
 
 def test_sending_succeeds_while_redis_refuses_connections(app, send_interview, monkeypatch):

@@ -11,7 +11,7 @@ def read_overview(browser, project):
     return lambda client=browser: read_text(client.get(build_project_path(project)))
 
 
-def test_overview_of_an_empty_project_says_what_to_do(read_overview):
+def test_overview_of_an_empty_project_shows_the_empty_state(read_overview):
     assert "Publish a form and invite your researchers." in read_overview()
 
 

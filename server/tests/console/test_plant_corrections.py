@@ -11,7 +11,7 @@ def plant(project, researcher):
 
 
 @pytest.fixture
-def correct(browser, project, plant):
+def correct_plant(browser, project, plant):
     def post_correction(**changes):
         fields = {"local_name": "ruda", "notes": "Té\r\npara el cólico ", **changes}
         path = build_project_path(project, f"plants/{plant.id}/correction")
@@ -20,30 +20,30 @@ def correct(browser, project, plant):
     return post_correction
 
 
-def test_correction_records_only_the_fields_that_changed(correct, plant):
-    correct(collection_number="IQ-12")
+def test_correction_records_only_the_fields_that_changed(correct_plant, plant):
+    correct_plant(collection_number="IQ-12")
 
     assert list(list_corrections_by_field(plant)) == ["collection_number"]
 
 
-def test_correction_shows_the_original_name(correct):
-    assert "Local name Romero Original: ruda" in read_text(correct(local_name="Romero"))
+def test_correction_shows_the_original_name(correct_plant):
+    assert "Local name Romero Original: ruda" in read_text(correct_plant(local_name="Romero"))
 
 
-def test_correction_sets_use_categories(correct, project, plant):
+def test_correction_sets_use_categories(correct_plant, project, plant):
     category_ids = [category.id for category in project.use_categories[:2]]
 
-    correct(use_category_ids=category_ids)
+    correct_plant(use_category_ids=category_ids)
 
     assert plant.use_category_ids == category_ids
 
 
-def test_correction_refuses_a_collected_plant_without_a_permit(correct, plant):
-    assert "needs a permit number" in read_text(correct(collected="y"))
+def test_correction_refuses_a_collected_plant_without_a_permit(correct_plant, plant):
+    assert "needs a permit number" in read_text(correct_plant(collected="y"))
     assert not plant.collected
 
 
-def test_corrected_name_is_searchable(correct, browser, project):
-    correct(local_name="Saúco")
+def test_corrected_name_is_searchable(correct_plant, browser, project):
+    correct_plant(local_name="Saúco")
 
     assert "Saúco" in browser.get(build_project_path(project, "plants?search=sauco")).text

@@ -34,7 +34,7 @@ def test_sign_in_returns_to_the_page_that_was_requested(client, admin, project):
 @pytest.mark.parametrize(
     "next_url", ["https://example.org/console/", "//example.org", "/console/\n"]
 )
-def test_sign_in_ignores_a_return_address_outside_the_console(client, admin, next_url):
+def test_sign_in_ignores_a_next_url_outside_the_console(client, admin, next_url):
     assert submit_sign_in(client, admin.email, next=next_url).location in ("/", "/console/")
 
 

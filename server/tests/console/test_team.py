@@ -49,7 +49,7 @@ def test_changing_a_role_promotes_a_researcher(browser, project, researcher):
 
 
 @pytest.mark.parametrize("action", ["role", "remove"])
-def test_last_administrator_cannot_step_down(browser, project, admin, action):
+def test_last_administrator_cannot_be_demoted_or_removed(browser, project, admin, action):
     path = build_member_path(project, admin, action)
 
     response = browser.post(path, data={"role": "researcher"}, follow_redirects=True)

@@ -46,20 +46,20 @@ def test_periodic_task_builds_an_export_whose_task_was_lost(project):
     assert export.state == "ready"
 
 
-def test_periodic_task_rebuilds_an_export_whose_worker_died(abandoned_export):
+def test_periodic_task_rebuilds_an_export_whose_worker_exited(abandoned_export):
     resume_and_reload(abandoned_export)
 
     assert (abandoned_export.state, abandoned_export.attempt_count) == ("ready", 2)
 
 
-def test_parts_of_a_dead_attempt_are_deleted(abandoned_export, storage):
+def test_parts_of_an_aborted_attempt_are_deleted(abandoned_export, storage):
     resume_and_reload(abandoned_export)
     delete_pending_objects()
 
     assert list_export_files(storage) == [storage.objects_directory / abandoned_export.key]
 
 
-def test_repeated_task_leaves_a_running_build_alone(project, interrupt_storage):
+def test_repeated_task_skips_a_running_build(project, interrupt_storage):
     interrupt_storage("upload_part", resume_exports)
 
     export = build_export(project)
@@ -67,7 +67,7 @@ def test_repeated_task_leaves_a_running_build_alone(project, interrupt_storage):
     assert (export.state, export.attempt_count) == ("ready", 1)
 
 
-def test_repeated_task_leaves_a_finished_export_alone(project):
+def test_repeated_task_skips_a_finished_export(project):
     export = build_export(project)
 
     run_export(str(export.id))

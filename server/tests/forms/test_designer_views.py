@@ -57,7 +57,7 @@ def test_saving_an_oversized_definition_is_refused(save_draft):
     assert save_draft({"title": {"en": "a" * MAX_DEFINITION_BYTES}}).status_code == 413
 
 
-def test_publishing_adds_a_version_and_raises_the_forms_version(
+def test_publishing_adds_a_version_and_increments_the_forms_version(
     admin_client, save_draft, form_url, form, project
 ):
     initial_forms_version = project.forms_version

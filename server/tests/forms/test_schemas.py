@@ -21,12 +21,18 @@ def build_conditional_question(question_id, operator, value):
     return build_question(visibleWhen={"match": "all", "conditions": [condition]})
 
 
-def test_removes_blank_translations_and_control_characters():
-    question = build_question(label={"en": " Ex\x00tra ", "es": " "}, hint={"pt": ""})
+def test_removes_blank_translations():
+    question = build_question(label={"en": "Extra", "es": " "}, hint={"pt": ""})
 
     [loaded] = build_definition([question])["questions"]
 
     assert (loaded["label"], loaded["hint"]) == ({"en": "Extra"}, None)
+
+
+def test_strips_control_characters_and_whitespace_from_a_label():
+    [loaded] = build_definition([build_question(label={"en": " Ex\x00tra "})])["questions"]
+
+    assert loaded["label"] == {"en": "Extra"}
 
 
 def test_clears_settings_that_belong_to_another_type():
@@ -78,10 +84,14 @@ def test_rejects_an_oversized_list_before_validating_its_items(questions):
         build_definition(questions)
 
 
-def test_demo_forms_are_publishable_and_fully_translated():
+def load_demo_forms():
     projects = json.loads(DEMO_PATH.read_text(encoding="utf-8"))
+    return [FormSchema().load(form) for project in projects for form in project["forms"]]
 
-    forms = [FormSchema().load(form) for project in projects for form in project["forms"]]
 
-    findings = [(list_problems(form), count_missing_translations(form)) for form in forms]
-    assert findings == [([], {})] * 3
+def test_demo_forms_are_publishable():
+    assert [list_problems(form) for form in load_demo_forms()] == [[]] * 3
+
+
+def test_demo_forms_are_fully_translated():
+    assert [count_missing_translations(form) for form in load_demo_forms()] == [{}] * 3

@@ -43,7 +43,7 @@ def test_duplicating_makes_an_unpublished_copy(admin_client, form_url, form):
 
 
 @pytest.mark.parametrize(("action", "is_archived"), [("archive", True), ("unarchive", False)])
-def test_changing_the_archived_state_raises_the_forms_version(
+def test_changing_the_archived_state_increments_the_forms_version(
     admin_client, form_url, form, project, action, is_archived
 ):
     form.is_archived = not is_archived

@@ -40,7 +40,7 @@ def test_date_is_text_if_it_precedes_the_calendar_of_excel():
 
 
 @pytest.mark.parametrize("text", ["a\x00\x1b\r\nb\uffff", "_x0041_", "_x0041\x01"])
-def test_control_characters_and_literal_escapes_survive(text):
+def test_control_characters_and_literal_escapes_round_trip(text):
     assert unescape(write_cell(text).value) == text
 
 

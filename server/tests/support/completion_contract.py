@@ -17,7 +17,7 @@ from vereda.storage.base import ObjectNotFoundError, StorageUnavailableError
 CONTENT = os.urandom(2 * PART_SIZE)
 
 
-def fail_after(function):
+def wrap_with_storage_failure(function):
     def call_and_fail(*args):
         function(*args)
         raise StorageUnavailableError
@@ -99,7 +99,7 @@ class CompletionContract:
         self, phone, upload, storage, monkeypatch, step
     ):
         with monkeypatch.context() as patch:
-            patch.setattr(storage, step, fail_after(getattr(storage, step)))
+            patch.setattr(storage, step, wrap_with_storage_failure(getattr(storage, step)))
             assert get_error(phone.complete_upload(upload)) == (503, "unavailable")
 
         assert_is_stored(phone.complete_upload(upload), upload, storage)

@@ -68,15 +68,16 @@ def test_route_admits_only_the_visitors_of_its_policy(app, study, route):
     assert outcomes == route.policy
 
 
-def names_project_item(app, route):
+def has_project_item_parameter(app, route):
     id_parameters = {name for name in get_path_parameters(app, route) if name.endswith("_id")}
     return id_parameters > {"project_id"}
 
 
 def test_routes_hide_an_item_that_is_requested_under_another_project(app, study):
     outcomes = {}
-    for route in filter(lambda route: names_project_item(app, route), ROUTES):
+    for route in filter(lambda route: has_project_item_parameter(app, route), ROUTES):
         values = build_values(app, route, study) | {"project_id": study.other_project.id}
         outcomes[get_route_name(route)] = request_route(app, route, study, "outsider", values)
 
+    assert outcomes
     assert outcomes == dict.fromkeys(outcomes, 404)

@@ -82,12 +82,16 @@ def test_imports_the_questions_of_a_repeat_once_and_reports_each_row():
     [
         ([END_GROUP], "Row 3 ends a group that never began"),
         ([build_row("begin_group", "garden")], "begins in row 3 never ends"),
-        ([build_row("begin_group", "garden")] * 31, "more than 30 groups"),
     ],
 )
 def test_names_the_row_of_an_unbalanced_group(rows, expected_message):
     with pytest.raises(SpreadsheetError, match=expected_message):
         import_rows(build_row("text", "a"), *rows)
+
+
+def test_refuses_groups_nested_past_the_depth_limit():
+    with pytest.raises(SpreadsheetError, match="more than 30 groups"):
+        import_rows(build_row("text", "a"), *[build_row("begin_group", "garden")] * 31)
 
 
 def test_imports_every_question_of_a_600_row_form_with_nested_groups():

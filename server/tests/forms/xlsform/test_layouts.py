@@ -32,7 +32,7 @@ def import_definition(sheets):
 
 
 @pytest.mark.parametrize("layout", LAYOUTS)
-def test_gives_the_clean_result_for_another_table_layout(layout):
+def test_imports_the_same_definition_from_another_table_layout(layout):
     sheets = {name: LAYOUTS[layout](rows) for name, rows in SHEETS.items()}
 
     assert import_definition(sheets) == import_definition(SHEETS)
