@@ -8,11 +8,12 @@ const STALL_TIMEOUT_MS = 60000;
 /** Starts a request whose progress and response the test supplies. */
 const startRequest = async () => {
   const { clock } = createTestHardware();
-  const link = {};
+  const transport = {};
   const httpAdapter = config =>
     new Promise((resolve, reject) => {
-      link.reportProgress = () => config.onUploadProgress({ loaded: 1 });
-      link.respond = () => resolve({ status: 200, data: {}, headers: {} });
+      transport.reportProgress = () => config.onUploadProgress({ loaded: 1 });
+      transport.sendResponse = () =>
+        resolve({ status: 200, data: {}, headers: {} });
       config.signal.addEventListener('abort', () => reject(new Error('Abort')));
     });
   const outcome = createHttpClient({ clock, network: { httpAdapter } })
@@ -26,7 +27,7 @@ const startRequest = async () => {
       error => error.code,
     );
   await clock.advance(0);
-  return { clock, link, outcome };
+  return { clock, transport, outcome };
 };
 
 describe('HTTP client', () => {
@@ -37,20 +38,20 @@ describe('HTTP client', () => {
   });
 
   it('lets a slow request run for as long as it makes progress', async () => {
-    const { clock, link, outcome } = await startRequest();
+    const { clock, transport, outcome } = await startRequest();
     for (let index = 0; index < 60; index += 1) {
       await clock.advance(STALL_TIMEOUT_MS - 1);
-      link.reportProgress();
+      transport.reportProgress();
     }
-    link.respond();
+    transport.sendResponse();
     expect(await outcome).toBe('response');
   });
 
   it('leaves no timer when a progress event follows the response', async () => {
-    const { clock, link, outcome } = await startRequest();
-    link.respond();
+    const { clock, transport, outcome } = await startRequest();
+    transport.sendResponse();
     await outcome;
-    link.reportProgress();
+    transport.reportProgress();
     expect(clock.getTimerCount()).toBe(0);
   });
 });

@@ -104,10 +104,13 @@ test("cleartext follows React Native's placeholder, true only in debug builds", 
   expect(application.usesCleartextTraffic).toBe('${usesCleartextTraffic}');
 });
 
-test('the window is edge-to-edge and resizes for the keyboard', () => {
+test('the window is edge-to-edge', () => {
   expect(readProjectFile('android/gradle.properties')).toMatch(
     /^edgeToEdgeEnabled=true$/m,
   );
+});
+
+test('the window resizes for the keyboard', () => {
   expect(listElements(manifest, 'activity')[0].windowSoftInputMode).toBe(
     'adjustResize',
   );

@@ -61,9 +61,12 @@ test('computeSha256 returns the digest as a plain Uint8Array', () => {
   );
 });
 
+test('createRandomBytes returns the requested byte count', () => {
+  expect(crypto.createRandomBytes(32)).toHaveLength(32);
+});
+
 test('createRandomBytes returns different bytes on each call', () => {
   const bytes = crypto.createRandomBytes(32);
 
-  expect(bytes).toHaveLength(32);
   expect(crypto.createRandomBytes(32)).not.toEqual(bytes);
 });

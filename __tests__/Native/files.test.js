@@ -29,11 +29,19 @@ test('createDirectory excludes the root directory from backups', async () => {
   ]);
 });
 
-test('read passes the length before the position and returns bytes', async () => {
+test('read decodes the base64 result into bytes', async () => {
   RNFSManager.stat.mockResolvedValue({ size: 100 });
   RNFSManager.read.mockResolvedValue('/wAB');
 
   expect(await files.read('a', 40, 3)).toEqual(Uint8Array.of(255, 0, 1));
+});
+
+test('read passes the length before the position', async () => {
+  RNFSManager.stat.mockResolvedValue({ size: 100 });
+  RNFSManager.read.mockResolvedValue('/wAB');
+
+  await files.read('a', 40, 3);
+
   expect(RNFSManager.read).toHaveBeenCalledWith('/documents/files/a', 3, 40);
 });
 

@@ -21,7 +21,7 @@ const setTemporaryFiles = names =>
     names.map((name, index) => ({ name, mtime: index + 1 })),
   );
 
-test('takePhoto limits both sides and saves nothing to the gallery', async () => {
+test('takePhoto limits the width and height to 2048 px', async () => {
   launchCamera.mockResolvedValue({ assets: [] });
 
   await imagePicker.takePhoto();
@@ -30,9 +30,17 @@ test('takePhoto limits both sides and saves nothing to the gallery', async () =>
     expect.objectContaining({
       maxWidth: 2048,
       maxHeight: 2048,
-      saveToPhotos: false,
-      includeExtra: false,
     }),
+  );
+});
+
+test('takePhoto neither saves to the gallery nor requests extra metadata', async () => {
+  launchCamera.mockResolvedValue({ assets: [] });
+
+  await imagePicker.takePhoto();
+
+  expect(launchCamera).toHaveBeenLastCalledWith(
+    expect.objectContaining({ saveToPhotos: false, includeExtra: false }),
   );
 });
 

@@ -64,8 +64,15 @@ test.each([
 test("resizeToJpeg encodes with a quality on the library's 0 to 100 scale", async () => {
   const { image } = mockImage(64, 48);
 
-  expect(await resizeToJpeg(createJpeg(), 64)).toEqual(Uint8Array.of(1, 2));
+  await resizeToJpeg(createJpeg(), 64);
+
   expect(image.toEncodedImageDataAsync).toHaveBeenCalledWith('jpg', 85);
+});
+
+test('resizeToJpeg returns the encoded bytes', async () => {
+  mockImage(64, 48);
+
+  expect(await resizeToJpeg(createJpeg(), 64)).toEqual(Uint8Array.of(1, 2));
 });
 
 test('resizeToJpeg decodes only the range of a subarray', async () => {

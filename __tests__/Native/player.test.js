@@ -7,7 +7,7 @@ jest.mock('react-native-audio-api', () => ({
 }));
 
 const SAMPLE_RATE = 16000;
-const TWO_SECONDS = new Float32Array(2 * SAMPLE_RATE);
+const TWO_SECONDS_OF_SAMPLES = new Float32Array(2 * SAMPLE_RATE);
 
 const startPlayer = async (player = createPlayer()) => {
   const source = {
@@ -72,9 +72,9 @@ test('the end of a buffer calls onBufferEnded', async () => {
 
 test('getPositionSeconds omits the time in which the queue was empty', async () => {
   const { player, context } = await startPlayer();
-  player.enqueue(TWO_SECONDS);
+  player.enqueue(TWO_SECONDS_OF_SAMPLES);
   context.currentTime = 10;
-  player.enqueue(TWO_SECONDS);
+  player.enqueue(TWO_SECONDS_OF_SAMPLES);
 
   context.currentTime = 10.5;
 
@@ -92,7 +92,7 @@ test('stop deactivates the audio session that start activated', async () => {
   ]);
 });
 
-test("stop leaves the recorder's audio session alone when idle", async () => {
+test("stop does not deactivate the recorder's audio session when idle", async () => {
   await createPlayer().stop();
 
   expect(AudioManager.setAudioSessionActivity).not.toHaveBeenCalled();

@@ -22,16 +22,18 @@ export const describeMediaContract = server =>
           server.send(`PUT ${path}/parts/${partNumber}`, bytes),
         getPartsDone: async () =>
           (await server.send(`GET ${path}`)).data.partsDone,
-        complete: () => server.send(`POST ${path}/complete`),
+        completeUpload: () => server.send(`POST ${path}/complete`),
       };
     };
 
     test('complete confirms a file whose parts came out of order', async () => {
-      const { upload, file, putPart, complete } = await startUpload(PART_BYTES);
+      const { upload, file, putPart, completeUpload } = await startUpload(
+        PART_BYTES,
+      );
       await putPart(2, file.subarray(PART_BYTES));
       await putPart(1, file.subarray(0, PART_BYTES));
 
-      expect((await complete()).data).toEqual({ serverId: upload.id });
+      expect((await completeUpload()).data).toEqual({ serverId: upload.id });
     });
 
     test('GET lists only the parts that arrived', async () => {
@@ -43,30 +45,31 @@ export const describeMediaContract = server =>
     });
 
     test('every call can be repeated after completion', async () => {
-      const { upload, uploadId, file, putPart, getPartsDone, complete } =
+      const { upload, uploadId, file, putPart, getPartsDone, completeUpload } =
         await startUpload();
       await putPart(1, file);
-      await complete();
+      await completeUpload();
 
       const { data } = await server.send('POST /media/uploads', upload);
 
       expect(data).toEqual({ uploadId });
       expect(await getPartsDone()).toEqual([1]);
       expect((await putPart(1, file)).data).toEqual({ partNumber: 1 });
-      expect((await complete()).data).toEqual({ serverId: upload.id });
+      expect((await completeUpload()).data).toEqual({ serverId: upload.id });
     });
 
     test('complete is refused while a part is missing', async () => {
-      const { complete } = await startUpload();
+      const { completeUpload } = await startUpload();
 
-      expect(await complete()).toEqual(matchError(409, 'parts_missing'));
+      expect(await completeUpload()).toEqual(matchError(409, 'parts_missing'));
     });
 
     test('complete refuses a damaged file and clears its parts', async () => {
-      const { file, putPart, getPartsDone, complete } = await startUpload();
+      const { file, putPart, getPartsDone, completeUpload } =
+        await startUpload();
       await putPart(1, Buffer.from(file).fill(0, 100, 132));
 
-      expect(await complete()).toEqual(matchError(422, 'file_damaged'));
+      expect(await completeUpload()).toEqual(matchError(422, 'file_damaged'));
       expect(await getPartsDone()).toEqual([]);
     });
 

@@ -11,7 +11,7 @@ import {
   startPlant,
 } from '../../support/fieldWork';
 
-const getState = async ({ controllers }, id) =>
+const getInterviewState = async ({ controllers }, id) =>
   (await controllers.interviews.getInterviewSummary(id)).state;
 
 const editInterview = async (phone, id, answers) => {
@@ -20,7 +20,7 @@ const editInterview = async (phone, id, answers) => {
   await phone.controllers.interviewEditor.closeInterview();
 };
 
-const leaveDraftPlant = async (phone, fields) => {
+const createDraftPlant = async (phone, fields) => {
   const plantId = await startPlant(phone, fields);
   await phone.controllers.plantEditor.closePlant();
   return plantId;
@@ -52,11 +52,11 @@ describe('finishing an interview', () => {
     const interviewId = await startInterview(phone, {
       answers: REQUIRED_ANSWERS,
     });
-    const plantId = await leaveDraftPlant(phone, {
+    const plantId = await createDraftPlant(phone, {
       interviewId,
       collected: true,
     });
-    await leaveDraftPlant(phone, { interviewId, localName: 'Ruda' });
+    await createDraftPlant(phone, { interviewId, localName: 'Ruda' });
 
     expect(await finishInterview(phone)).toEqual({
       status: 'invalidPlant',
@@ -81,14 +81,14 @@ describe('leaving a finished interview', () => {
     const phone = await createSignedInPhone();
     const id = await captureInterview(phone);
     await editInterview(phone, id, { age: '41' });
-    expect(await getState(phone, id)).toBe('complete');
+    expect(await getInterviewState(phone, id)).toBe('complete');
   });
 
   it('makes it a draft when a required answer was cleared', async () => {
     const phone = await createSignedInPhone();
     const id = await captureInterview(phone);
     await editInterview(phone, id, { fever_plants: null });
-    expect(await getState(phone, id)).toBe('draft');
+    expect(await getInterviewState(phone, id)).toBe('draft');
   });
 
   it('makes it a draft while a new recording runs', async () => {
@@ -97,7 +97,7 @@ describe('leaving a finished interview', () => {
     await phone.controllers.interviewEditor.openInterview(id);
     await phone.controllers.recording.startRecording({ type: 'interview', id });
     await phone.controllers.interviewEditor.closeInterview();
-    expect(await getState(phone, id)).toBe('draft');
+    expect(await getInterviewState(phone, id)).toBe('draft');
   });
 });
 

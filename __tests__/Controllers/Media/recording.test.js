@@ -38,10 +38,15 @@ test('recording writes chunks of about 60, 60 and 10 s while timers are suspende
   ).toEqual([61, 61, 9]);
 });
 
-test('recording publishes the elapsed time and the level', async () => {
+test('recording publishes the elapsed time', async () => {
   await device.clock.advance(5000);
 
   expect(getTrack()).toMatchObject({ status: 'recording', elapsedS: 5 });
+});
+
+test('recording publishes the input level', async () => {
+  await device.clock.advance(5000);
+
   expect(getTrack().levels.at(-1)).toBeGreaterThan(0.5);
 });
 

@@ -23,7 +23,7 @@ test.each([
   ['readOnly', () => acknowledgeInterviews(app)],
   ['diskFull', () => device.disk.setFreeBytes(10e6)],
   ['failed', () => device.microphone.setInCall(true)],
-])('starting leaves nothing behind when it gives %s', async (status, setUp) => {
+])('starting retains no resource when it gives %s', async (status, setUp) => {
   await setUp();
 
   expect(await app.recording.startRecording(INTERVIEW)).toBe(status);

@@ -82,7 +82,7 @@ describe('a refused answer', () => {
     expect(await listOutboxItems(phone)).toMatchObject([{ answerCount: 2 }]);
   });
 
-  it('lets its interview leave after Discard and Retry', async () => {
+  it('lets its interview be dequeued after Discard and Retry', async () => {
     const { phone, id, answer } = await createPhoneWithRefusedAnswer();
     await phone.controllers.outbox.discardAnswer(answer.id);
     await phone.controllers.sync.waitUntilIdle();
@@ -174,14 +174,14 @@ describe('a refused media file', () => {
     return { phone, photo };
   };
 
-  it('is sent anew on Retry when it was damaged in transit', async () => {
+  it('is uploaded again on Retry when it was damaged in transit', async () => {
     const { phone, photo } = await createPhoneWithDamagedUpload();
     await phone.controllers.outbox.retryItem('media', photo.id);
     expect(phone.server.getRequests(/^PUT/)).toHaveLength(2);
     expect(await countUnsentItems(phone)).toBe(0);
   });
 
-  it('lets its interview leave when it is discarded', async () => {
+  it('lets its interview be dequeued when it is discarded', async () => {
     const { phone, photo } = await createPhoneWithDamagedUpload();
     await phone.controllers.outbox.discardItem('media', photo.id);
     await phone.controllers.sync.waitUntilIdle();

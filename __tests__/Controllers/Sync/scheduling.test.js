@@ -36,15 +36,15 @@ describe('automatic sending', () => {
   it('doubles the backoff from 30 seconds up to 30 minutes', async () => {
     const phone = await createSignedInPhone();
     await captureInterview(phone);
-    const delays = [];
+    const delaysS = [];
     for (let index = 0; index < 8; index += 1) {
       await failAttempt(phone);
       const [{ job }] = await listOutboxItems(phone);
-      delays.push(
+      delaysS.push(
         (job.nextAttemptAt - phone.device.clock.getNow()) / SECOND_MS,
       );
     }
-    expect(delays).toEqual([30, 60, 120, 240, 480, 960, 1800, 1800]);
+    expect(delaysS).toEqual([30, 60, 120, 240, 480, 960, 1800, 1800]);
   });
 
   it.each([
@@ -63,10 +63,10 @@ describe('automatic sending', () => {
       },
     ],
     ['the app is launched', phone => phone.relaunch()],
-  ])('ends a backoff at once when %s', async (_, trigger) => {
+  ])('ends a backoff at once when %s', async (_, emitTrigger) => {
     const phone = await createPhoneInLongestBackoff();
     await phone.device.clock.advance(5 * MINUTE_MS);
-    await trigger(phone);
+    await emitTrigger(phone);
     await phone.device.clock.advance(0);
     expect(await countUnsentItems(phone)).toBe(0);
   });

@@ -58,7 +58,7 @@ test.each([
   },
 );
 
-test('a question shows its hint and its range', async () => {
+test('a question shows its hint', async () => {
   await renderQuestion('number', {
     hint: { en: 'In hours' },
     minimum: 0,
@@ -66,7 +66,16 @@ test('a question shows its hint and its range', async () => {
   });
 
   expect(await screen.findByText('In hours')).toBeOnTheScreen();
-  expect(screen.getByText('From 0 to 48')).toBeOnTheScreen();
+});
+
+test('a number question shows its range', async () => {
+  await renderQuestion('number', {
+    hint: { en: 'In hours' },
+    minimum: 0,
+    maximum: 48,
+  });
+
+  expect(await screen.findByText('From 0 to 48')).toBeOnTheScreen();
 });
 
 test('a section shows its first line as the heading and the rest as a note', async () => {

@@ -72,7 +72,7 @@ test('a call pauses the recording and says what is saved', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a silent microphone is pointed out', async () => {
+test('a silent microphone shows a warning', async () => {
   const { device } = await renderRecording(1);
 
   device.microphone.setSilent(true);

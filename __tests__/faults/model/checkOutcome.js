@@ -67,35 +67,35 @@ const checkMedia = (item, files) => {
 };
 
 const checkItem = async (phone, backend, item) => {
-  const onPhone = await readPhoneItem(phone, item);
-  const onServer = await backend.readItem(item);
+  const phoneItem = await readPhoneItem(phone, item);
+  const serverItem = await backend.readItem(item);
   if (item.isFinished && (item.interview?.isFinished ?? true)) {
-    assert.ok(onServer, `Finished ${item.type} is not on the server`);
+    assert.ok(serverItem, `Finished ${item.type} is not on the server`);
     assert.ok(
-      !onPhone || item.type === 'interview',
+      !phoneItem || item.type === 'interview',
       'Sent plant is still on the phone',
     );
   }
   if (!item.wasFinishAttempted && !item.interview?.wasFinishAttempted) {
-    assert.ok(!onServer, `Draft ${item.type} is on the server`);
+    assert.ok(!serverItem, `Draft ${item.type} is on the server`);
   }
-  checkValues(item, (onPhone ?? onServer)?.values ?? {});
-  checkMedia(item, [...(onPhone?.media ?? []), ...(onServer?.media ?? [])]);
+  checkValues(item, (phoneItem ?? serverItem)?.values ?? {});
+  checkMedia(item, [...(phoneItem?.media ?? []), ...(serverItem?.media ?? [])]);
 };
 
-const checkNothingIsStuck = async ({ controllers }) => {
+const checkOutboxIsDrained = async ({ controllers }) => {
   const { items } = await controllers.outbox.listOutbox();
   const hasDraftPlant = interview =>
     items.some(
       item => item.interviewId === interview.id && item.state === 'draft',
     );
-  const stuckItems = items.filter(
+  const unsentItems = items.filter(
     item =>
       item.state !== 'draft' &&
       !item.isWaitingForInterview &&
       !hasDraftPlant(item),
   );
-  assertEmpty(stuckItems, 'Finished items are still on the phone');
+  assertEmpty(unsentItems, 'Finished items are still on the phone');
 };
 
 const checkFiles = async (phone, items) => {
@@ -120,6 +120,6 @@ export const checkOutcome = async (phone, backend, { items }) => {
   for (const item of items) {
     await checkItem(phone, backend, item);
   }
-  await checkNothingIsStuck(phone);
+  await checkOutboxIsDrained(phone);
   await checkFiles(phone, items);
 };

@@ -29,13 +29,13 @@ const watchSaveStatus = (store, onSaved) => {
   });
 };
 
-/** A test phone whose faults strike a given number of steps or requests from now. */
+/** A test phone whose faults occur a given number of steps or requests from now. */
 export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
   let requestFaults = [];
   let scheduledActions = [];
   let stepIndex = 0;
   let reportKill = null;
-  let killed = null;
+  let killPromise = null;
   let isRunning = false;
 
   const device = createTestDevice({
@@ -56,7 +56,7 @@ export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
       .forEach(action => action.run());
   });
 
-  const schedule = (stepCount, run) =>
+  const scheduleAction = (stepCount, run) =>
     scheduledActions.push({ stepIndex: stepIndex + stepCount + 1, run });
 
   const kill = () => {
@@ -66,7 +66,7 @@ export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
   };
 
   /** Opens the app as a user does, who then leaves the resumed interview. */
-  const launch = async () => {
+  const launchApp = async () => {
     Object.assign(phone, await device.launchApp());
     const { store, controllers } = phone;
     watchSaveStatus(store, expectations.confirmChanges);
@@ -83,8 +83,8 @@ export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
       await device.clock.advance(0);
       expectations.handleKill();
       isRunning = true;
-      killed = new Promise(resolve => (reportKill = resolve));
-      await Promise.race([launch(), killed]);
+      killPromise = new Promise(resolve => (reportKill = resolve));
+      await Promise.race([launchApp(), killPromise]);
     }
   };
 
@@ -92,13 +92,15 @@ export const createFaultyPhone = ({ httpAdapter, serverUrl }, expectations) => {
     /** Runs `action` until it ends or the app is killed. */
     runAction: async action => {
       await ensureRunning();
-      await Promise.race([action(), killed]);
+      await Promise.race([action(), killPromise]);
     },
     kill,
-    scheduleKill: stepCount => schedule(stepCount, kill),
+    scheduleKill: stepCount => scheduleAction(stepCount, kill),
     scheduleFullDisk: (stepCount, durationSteps) => {
-      schedule(stepCount, () => device.disk.setFull(true));
-      schedule(stepCount + durationSteps + 1, () => device.disk.setFull(false));
+      scheduleAction(stepCount, () => device.disk.setFull(true));
+      scheduleAction(stepCount + durationSteps + 1, () =>
+        device.disk.setFull(false),
+      );
     },
     scheduleRequestFaults: faults => {
       requestFaults = [...faults];

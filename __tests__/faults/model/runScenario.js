@@ -29,7 +29,7 @@ const createCommandHandlers = (phone, backend, expectations) => {
 };
 
 /** The faults stop, the administrator restores the question, and the user retries. */
-const settle = async (phone, backend) => {
+const recoverFromFaults = async (phone, backend) => {
   phone.clearFaults();
   await backend.setQuestionDeleted(false);
   await phone.runAction(() => phone.device.clock.advance(AUTOSAVE_RETRY_MS));
@@ -44,7 +44,7 @@ const settle = async (phone, backend) => {
   });
 };
 
-/** Runs `commands` on a new phone, and throws if the outcome breaks a promise. */
+/** Runs `commands` on a new phone, and throws if the outcome violates an invariant. */
 export const runScenario = async (commands, backend) => {
   const expectations = createExpectations();
   const phone = createFaultyPhone(backend, expectations);
@@ -57,7 +57,7 @@ export const runScenario = async (commands, backend) => {
         ? phone.device.clock.advance(command.durationMs)
         : phone.runAction(() => handlers[command.name](command)));
     }
-    await settle(phone, backend);
+    await recoverFromFaults(phone, backend);
     await checkOutcome(phone, backend, expectations);
   } finally {
     await runCleanups();
