@@ -140,7 +140,7 @@ def test_worker_makes_a_thumbnail(phone, browser, project, interview):
     assert thumbnail.size == (480, 360)
 
 
-def test_open_page_hears_of_an_arrival(deployment, phone, browser, project, form):
+def test_open_page_receives_an_arrival_event(deployment, phone, browser, project, form):
     with socketio.SimpleClient(http_session=browser) as page:
         page.connect(deployment.url, auth={"projectId": str(project.id)}, transports=["websocket"])
 

@@ -41,7 +41,7 @@ def page(deployment, admin, project):
 
 
 @pytest.mark.usefixtures("suspended_redis")
-def test_interview_arrives_while_redis_does_not_answer(sender, storage):
+def test_interview_arrives_while_redis_is_unresponsive(sender, storage):
     assert sender.send_steps()
 
     assert sender.read_stored_data(storage) == sender.expected_data
@@ -59,7 +59,7 @@ def test_worker_makes_a_missed_thumbnail_after_redis_restarts(app, redis, phone,
     assert wait_until(lambda: db.session.scalar(query)) > 0
 
 
-def test_open_page_hears_of_an_arrival_after_redis_restarts(redis, page, phone, form):
+def test_open_page_receives_an_arrival_event_after_redis_restarts(redis, page, phone, form):
     def send_and_check_for_event():
         phone.post("/interviews", build_interview(form))
         return page.input_buffer
